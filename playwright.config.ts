@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+
+import { getLaunchOptions } from "./scripts/browser/chromium";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: "en-IN",
+    timezoneId: "Asia/Kolkata",
+  },
+});
