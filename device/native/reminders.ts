@@ -1,0 +1,5 @@
+import type { ReminderDevice } from "../reminders";
+
+export function createReminderDevice(): ReminderDevice {
+  return {};
+}

@@ -1,0 +1,81 @@
+import type { z } from "zod";
+
+import type { MonthKey } from "@/services/dates";
+
+import { applyDeltas, listSessionDeltas, type Totals } from "./daily-totals";
+import type { Quarantine } from "./quarantine";
+import { settingsSchema, type Session, type Settings } from "./schemas";
+import { parseRecord, serializeChanges } from "./serialization";
+import {
+  applyChanges,
+  monthSessionsSchema,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type Data,
+  type TableName,
+  type Tables,
+} from "./tables";
+import type { TransactionalStore } from "./transactions";
+
+/** One generation's keys, and the destination of its damaged records. */
+export interface RecordSource {
+  history: TransactionalStore;
+  keyPrefix: string;
+  quarantine: Quarantine;
+}
+
+function readRecord<Value>(
+  { history, keyPrefix, quarantine }: RecordSource,
+  recordKey: string,
+  schema: z.ZodType<Value>,
+): Value | undefined {
+  const json = history.get(keyPrefix + recordKey);
+  if (json === undefined) return undefined;
+  const record = parseRecord(schema, json);
+  if (record === undefined) {
+    quarantine.addRecord(recordKey, json, { [keyPrefix + recordKey]: null });
+  }
+  return record;
+}
+
+export function readMonthSessions(source: RecordSource, month: MonthKey): Session[] {
+  return readRecord(source, `sessions/${month}`, monthSessionsSchema) ?? [];
+}
+
+function readTable(source: RecordSource, tableName: TableName, ids: string[]): object {
+  const schema: z.ZodType = TABLE_SCHEMAS[tableName];
+  const entries = ids.map((id) => [id, readRecord(source, `${tableName}/${id}`, schema)]);
+  return Object.fromEntries(entries.filter(([, record]) => record !== undefined));
+}
+
+/** Recounts the totals of `months` from the per-day splits of the sessions. */
+function rebuildTotals(source: RecordSource, data: Data, months: MonthKey[]): Totals {
+  const deltas = data.sessionMonths
+    .flatMap((month) => readMonthSessions(source, month))
+    .flatMap(listSessionDeltas)
+    .filter(({ day }) => months.some((month) => day.startsWith(month)));
+  return applyDeltas({}, deltas);
+}
+
+export function readData(source: RecordSource, defaultSettings: Settings): Data {
+  const keys = source.history.getKeys();
+  const listIds = (tableName: string): string[] => {
+    const prefix = `${source.keyPrefix}${tableName}/`;
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  };
+
+  const tables = Object.fromEntries(
+    TABLE_NAMES.map((name) => [name, readTable(source, name, listIds(name))]),
+  ) as Tables;
+  const data: Data = {
+    ...tables,
+    settings: readRecord(source, "settings", settingsSchema) ?? defaultSettings,
+    sessionMonths: listIds("sessions").sort(),
+  };
+
+  const damagedMonths = listIds("totals").filter((month) => !(month in data.totals));
+  if (damagedMonths.length === 0) return data;
+  const changes = { totals: rebuildTotals(source, data, damagedMonths) };
+  source.history.commitOrDefer(serializeChanges(source.keyPrefix, changes, data.settings));
+  return applyChanges(data, changes);
+}

@@ -1,0 +1,2 @@
+export * from "./day-keys";
+export * from "./format";
