@@ -1,0 +1,3 @@
+export function HighlightPanel(): null {
+  return null;
+}

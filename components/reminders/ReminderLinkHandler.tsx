@@ -1,0 +1,3 @@
+export function ReminderLinkHandler(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScheduledReminders(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReminderDevice } from "@/device/reminders";
+
+export function createBrowserReminderDevice(): ReminderDevice {
+  return {};
+}

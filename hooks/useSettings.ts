@@ -1,0 +1,17 @@
+import { useStore } from "zustand";
+
+import type { Settings } from "@/services/database";
+
+import { useAction } from "./useAction";
+import { useServices } from "./useServices";
+
+export function useSettings(): Settings {
+  return useStore(useServices().database.store, (data) => data.settings);
+}
+
+/** Returns a function that stores changed settings and reports success. */
+export function useUpdateSettings(): (settings: Partial<Settings>) => boolean {
+  const { database } = useServices();
+  const runAction = useAction();
+  return (settings) => runAction(() => database.commit({ settings }));
+}

@@ -1,0 +1,17 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import sirv from "sirv";
+
+export interface WebServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves the output of `npm run build:web` on a free loopback port. */
+export async function startWebServer(): Promise<WebServer> {
+  const server = createServer(sirv("dev/dist", { single: true })).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => server.close().closeAllConnections() };
+}
