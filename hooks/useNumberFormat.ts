@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import {
   formatCompact,
   formatExact,
-  pluralize,
+  formatQuantity,
   resolveNumberStyle,
   type NumberStyle,
 } from "@/services/numbers";
@@ -15,7 +15,6 @@ export interface NumberFormat {
   style: NumberStyle;
   formatExact(value: number): string;
   formatCompact(value: number): string;
-  /** "1 mala", "1,728 repetitions" */
   formatQuantity(value: number, noun: string): string;
 }
 
@@ -26,7 +25,7 @@ export function useNumberFormat(): NumberFormat {
       style,
       formatExact: (value) => formatExact(value, style),
       formatCompact: (value) => formatCompact(value, style),
-      formatQuantity: (value, noun) => `${formatExact(value, style)} ${pluralize(noun, value)}`,
+      formatQuantity: (value, noun) => formatQuantity(value, noun, style),
     }),
     [style],
   );

@@ -4,5 +4,5 @@ export { createDefaultSettings, REFERENCE_LOCATION } from "./default-settings";
 export { getKeyPrefix, NewerFormatError, removeOtherGenerations } from "./generations";
 export * from "./schemas";
 export { parseRecord } from "./serialization";
-export { applyChanges, indexById, type Changes, type Data } from "./tables";
+export { applyChanges, findRecord, indexById, type Changes, type Data } from "./tables";
 export { applyWrites, StorageWriteError, tryWrite } from "./transactions";

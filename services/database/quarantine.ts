@@ -11,8 +11,11 @@ const REPORTED_PREFIX = "damaged-reported/";
 export interface Quarantine {
   /** Original keys, without their generation, of records that the user has not acknowledged. */
   store: StoreApi<{ recordKeys: string[] }>;
-  /** Stores `text` as the damaged value of `recordKey`, atomically with `relatedWrites`. */
-  addRecord(recordKey: string, text: string, relatedWrites?: Writes): void;
+  /**
+   * Stores `text` as the damaged value of `recordKey`, atomically with `relatedWrites`.
+   * Returns false if the write is deferred to the next commit.
+   */
+  addRecord(recordKey: string, text: string, relatedWrites?: Writes): boolean;
   acknowledgeRecords(): void;
 }
 
@@ -27,9 +30,9 @@ export function createQuarantine(history: TransactionalStore, clock: Clock): Qua
     store,
     addRecord(recordKey, text, relatedWrites = {}) {
       const key = `${UNREPORTED_PREFIX}${clock.getTime()}/${recordKey}`;
-      history.commitOrDefer({ [key]: text, ...relatedWrites });
       // Sessions are read during rendering, when subscribers must not be notified.
       queueMicrotask(() => store.setState({ recordKeys: listRecordKeys() }));
+      return history.commitOrDefer({ [key]: text, ...relatedWrites });
     },
     acknowledgeRecords() {
       const writes: Writes = {};

@@ -74,3 +74,11 @@ export function applyChanges(data: Data, changes: Changes): Data {
   }
   return next;
 }
+
+/** Looks up an id that came from a link, which can be any string. */
+export function findRecord<Item>(
+  table: Record<string, Item>,
+  id: string | undefined,
+): Item | undefined {
+  return id !== undefined && Object.hasOwn(table, id) ? table[id] : undefined;
+}

@@ -39,8 +39,8 @@ export function tryWrite(write: () => void): boolean {
 export interface TransactionalStore extends Pick<KeyValueStore, "get" | "getKeys"> {
   /** Stores all of `writes`, or none of them and throws StorageWriteError. */
   commit(writes: Writes): void;
-  /** As `commit`, but after a failure `writes` stay visible and join the next transaction. */
-  commitOrDefer(writes: Writes): void;
+  /** As `commit`, but a failure returns false; `writes` stay visible and join the next commit. */
+  commitOrDefer(writes: Writes): boolean;
 }
 
 /**
@@ -65,7 +65,9 @@ export function createTransactionalStore(
   return {
     commit,
     commitOrDefer(writes) {
-      if (!tryWrite(() => commit(writes))) unappliedWrites = { ...unappliedWrites, ...writes };
+      const isCommitted = tryWrite(() => commit(writes));
+      if (!isCommitted) unappliedWrites = { ...unappliedWrites, ...writes };
+      return isCommitted;
     },
     get(key) {
       return key in unappliedWrites ? (unappliedWrites[key] ?? undefined) : store.get(key);

@@ -44,3 +44,10 @@ export function formatDuration(durationMs: number): string {
   if (hours === 0) return `${minutes}:${seconds}`;
   return `${hours}:${String(minutes).padStart(2, "0")}:${seconds}`;
 }
+
+export function getGreeting(instant: number): string {
+  const hour = new Date(instant).getHours();
+  if (hour < 5 || hour >= 22) return "Good night";
+  if (hour < 12) return "Good morning";
+  return hour < 17 ? "Good afternoon" : "Good evening";
+}

@@ -37,3 +37,11 @@ export function createOptionalNumberField(range: NumberRange): z.ZodType<number 
     .transform((text) => text.trim() || null)
     .pipe(createNumberField(range).nullable());
 }
+
+export const countUnitSchema = z.enum(["malas", "repetitions"]);
+export type CountUnit = z.infer<typeof countUnitSchema>;
+
+export const COUNT_UNIT_OPTIONS: { value: CountUnit; label: string }[] = [
+  { value: "malas", label: "Malas" },
+  { value: "repetitions", label: "Repetitions" },
+];

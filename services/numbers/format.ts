@@ -43,3 +43,8 @@ export function formatCompact(value: number, style: NumberStyle): string {
 export function pluralize(noun: string, count: number): string {
   return count === 1 ? noun : `${noun}s`;
 }
+
+/** "1 mala", "1,728 repetitions" */
+export function formatQuantity(value: number, noun: string, style: NumberStyle): string {
+  return `${formatExact(value, style)} ${pluralize(noun, value)}`;
+}
