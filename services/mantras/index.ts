@@ -1,0 +1,4 @@
+export * from "./form";
+export * from "./japa";
+export * from "./queries";
+export * from "./records";

@@ -1,0 +1,4 @@
+export * from "./form";
+export { deleteRoutine, listRoutines, listUnfinishedRuns, saveRoutine } from "./records";
+export * from "./runner";
+export * from "./steps";
