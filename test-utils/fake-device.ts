@@ -2,14 +2,18 @@ import { randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
 
 import type { Locale, System } from "@/device/system";
+import type { WidgetContent } from "@/device/widget";
 
+import { createFakeInputDevices } from "./fake-inputs";
 import { createFakeReminderDevice } from "./fake-reminders";
+import { createMemoryFiles } from "./memory-files";
 import { createFakeDisk, createMemoryStorage, type StorageDump } from "./memory-storage";
 
 export interface FakeDeviceOptions {
   platform?: System["platform"];
   locale?: Partial<Locale>;
   storage?: StorageDump;
+  fileContents?: Map<string, Uint8Array>;
 }
 
 function createFakeSystem({ platform = "android", locale }: FakeDeviceOptions) {
@@ -35,8 +39,15 @@ function createFakeSystem({ platform = "android", locale }: FakeDeviceOptions) {
 /** An in-memory phone. Its clock is the global one, so Jest's fake timers control it. */
 export function createFakeDevice(options: FakeDeviceOptions = {}) {
   const disk = createFakeDisk();
+  const widget = {
+    content: null as WidgetContent,
+    render: async (content: WidgetContent) => void (widget.content = content),
+  };
   return {
+    ...createFakeInputDevices(),
+    ...createMemoryFiles(disk, options.fileContents),
     disk,
+    widget,
     clock: { getTime: () => Date.now(), getMonotonicTime: () => performance.now() },
     system: createFakeSystem(options),
     storage: createMemoryStorage(disk, options.storage),
