@@ -23,6 +23,9 @@ export default function RootLayout(): ReactElement {
         })}
       >
         <Stack.Screen name="(tabs)" />
+        {/* A sliding tap made with closed eyes must not swipe the counter away. */}
+        <Stack.Screen name="counter/[mantraId]" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="run/[runId]" options={{ gestureEnabled: false }} />
       </Stack>
       <ReminderLinkHandler />
     </AppFrame>

@@ -9,16 +9,23 @@ import type { DeviceUi } from "@/device/ui";
 import { DeviceUiContext } from "@/providers/contexts";
 
 import { Drawer } from "./drawer/Drawer";
+import { LockScreen } from "./drawer/LockScreen";
+import { registerKeyboardShortcuts } from "./keyboard-shortcuts";
 import { getServices } from "./services";
 import { simulator } from "./simulator";
 import { BrowserDateTimeInput } from "./stand-ins/BrowserDateTimeInput";
+import { BrowserKeyCapture } from "./stand-ins/BrowserKeyCapture";
 
 const routes = require.context("../app");
-const defaultUi: DeviceUi = { DateTimeInput: BrowserDateTimeInput, textScale: 1 };
+const defaultUi: DeviceUi = {
+  DateTimeInput: BrowserDateTimeInput,
+  KeyCapture: BrowserKeyCapture,
+  textScale: 1,
+};
 const largeTextUi: DeviceUi = { ...defaultUi, textScale: 2 };
 
 function DevApp(): ReactElement {
-  const hasLargeText = useStore(simulator, (state) => state.hasLargeText);
+  const { hasLargeText, isLocked } = useStore(simulator);
   return (
     <>
       <AppRoot
@@ -27,10 +34,12 @@ function DevApp(): ReactElement {
         getServices={getServices}
       />
       <DeviceUiContext value={defaultUi}>
+        {isLocked && <LockScreen />}
         <Drawer />
       </DeviceUiContext>
     </>
   );
 }
 
+registerKeyboardShortcuts();
 registerRootComponent(DevApp);

@@ -1,9 +1,7 @@
-import { createServices, type Services } from "@/services";
+import { memoizeOne } from "memoize-one";
+
+import { createServices } from "@/services";
 
 import { createBrowserDevice } from "./stand-ins";
 
-let services: Services | undefined;
-
-export function getServices(): Services {
-  return (services ??= createServices(createBrowserDevice()));
-}
+export const getServices = memoizeOne(() => createServices(createBrowserDevice()));

@@ -1,12 +1,28 @@
 import type { ReactElement } from "react";
 
 import { HighlightPanel } from "@/components/calendar/HighlightPanel";
-import { Screen } from "@/components/ui";
+import { UnsavedBanner } from "@/components/counter/UnsavedBanner";
+import { Achievements } from "@/components/today/Achievements";
+import { ActiveVows } from "@/components/today/ActiveVows";
+import { DailyGoals } from "@/components/today/DailyGoals";
+import { DamagedDataBanner } from "@/components/today/DamagedDataBanner";
+import { GreetingScreen } from "@/components/today/GreetingScreen";
+import { JapaPanel } from "@/components/today/JapaPanel";
+import { Shortcuts } from "@/components/today/Shortcuts";
+import { UnfinishedRoutines } from "@/components/today/UnfinishedRoutines";
 
 export default function TodayRoute(): ReactElement {
   return (
-    <Screen title="Today">
+    <GreetingScreen>
+      <UnsavedBanner />
+      <DamagedDataBanner />
+      <JapaPanel />
+      <Achievements />
+      <UnfinishedRoutines />
+      <Shortcuts />
       <HighlightPanel />
-    </Screen>
+      <DailyGoals />
+      <ActiveVows />
+    </GreetingScreen>
   );
 }

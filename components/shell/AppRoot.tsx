@@ -1,5 +1,5 @@
 import { ExpoRoot } from "expo-router";
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { useEffect, useState, type ComponentProps, type ReactElement } from "react";
 
 import type { DeviceUi } from "@/device/ui";
 import { DeviceUiContext, ServicesContext } from "@/providers/contexts";
@@ -11,6 +11,8 @@ interface AppRootProps {
   routes: ComponentProps<typeof ExpoRoot>["context"];
   deviceUi: DeviceUi;
   getServices: () => Services;
+  /** Runs for each new window. The process can be older, when the widget started it. */
+  onMount?: () => unknown;
 }
 
 type Startup = { services: Services } | { error: unknown };
@@ -24,8 +26,9 @@ function startServices(getServices: () => Services): Startup {
 }
 
 /** The root that both entry points render, each with its own device. */
-export function AppRoot({ routes, deviceUi, getServices }: AppRootProps): ReactElement {
+export function AppRoot({ routes, deviceUi, getServices, onMount }: AppRootProps): ReactElement {
   const [startup, setStartup] = useState(() => startServices(getServices));
+  useEffect(() => void onMount?.(), [onMount]);
   return (
     <DeviceUiContext value={deviceUi}>
       {"services" in startup ? (

@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { SPACING } from "@/constants/layout";
-
-import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
+import { SheetMessage } from "./SheetMessage";
 
 export interface ConfirmSheetProps {
   title: string;
@@ -29,16 +26,10 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onCancel}>
-      <AppText color="secondary" style={styles.message}>
-        {message}
-      </AppText>
+      <SheetMessage>{message}</SheetMessage>
       {children}
       <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
       <Button label={cancelLabel} variant="plain" onPress={onCancel} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.xs, marginBottom: SPACING.xs },
-});

@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { useNavigation, useRouter, type Href } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -23,6 +23,8 @@ interface FormScreenProps {
   isDirty: boolean;
   /** Closes the screen, without confirmation, when it becomes true. */
   isFinished: boolean;
+  /** Opens after the form, in place of the screen that opened it. */
+  nextHref?: Href;
   onSave: () => void;
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function FormScreen({
   title,
   isDirty,
   isFinished,
+  nextHref,
   onSave,
   children,
 }: FormScreenProps): ReactElement {
@@ -41,7 +44,9 @@ export function FormScreen({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
 
-  const closeScreen = useEffectEvent(useGoBack());
+  const router = useRouter();
+  const goBack = useGoBack();
+  const closeScreen = useEffectEvent(() => (nextHref ? router.dismissTo(nextHref) : goBack()));
   useEffect(() => {
     if (isFinished) closeScreen();
   }, [isFinished]);

@@ -22,7 +22,7 @@ export function ProgressBar({ label, fraction, height = 8 }: ProgressBarProps): 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[styles.track, { backgroundColor: palette.tintWash }]}
+      style={[styles.track, { backgroundColor: palette.tintTrack }]}
     >
       <View
         style={[styles.track, { height, width: `${percent}%`, backgroundColor: palette.tint }]}

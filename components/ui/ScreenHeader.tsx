@@ -1,9 +1,8 @@
-import type { Href } from "expo-router";
+import { useRouter, type Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
-import { useGoBack } from "@/hooks/useGoBack";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -17,7 +16,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** A line above the title, on screens without `parent`. */
   overline?: string;
-  /** The screen that the back link names, and opens when there is no history. */
+  /** The screen that the back link names and opens. */
   parent?: { label: string; href: Href };
   accessory?: ReactNode;
 }
@@ -28,12 +27,16 @@ export function ScreenHeader({
   parent,
   accessory,
 }: ScreenHeaderProps): ReactElement {
-  const goBack = useGoBack(parent?.href);
+  const router = useRouter();
   return (
     <View>
       <View style={styles.topLine}>
         {parent && (
-          <Touchable aria-label={`Back to ${parent.label}`} onPress={goBack} style={styles.back}>
+          <Touchable
+            aria-label={`Back to ${parent.label}`}
+            onPress={() => router.dismissTo(parent.href)}
+            style={styles.back}
+          >
             <Icon name="chevronLeft" size={26} />
             <AppText color="tint">{parent.label}</AppText>
           </Touchable>

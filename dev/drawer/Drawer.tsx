@@ -5,7 +5,10 @@ import { AppText, Icon, IconButton, Row, Touchable } from "@/components/ui";
 import { SPACING } from "@/constants/layout";
 import { usePalette } from "@/hooks/usePalette";
 
+import { Buttons } from "./Buttons";
 import { Conditions } from "./Conditions";
+import { HomeScreenWidget } from "./HomeScreenWidget";
+import { SampleData } from "./SampleData";
 import { ScheduledReminders } from "./ScheduledReminders";
 
 export function Drawer(): ReactElement {
@@ -37,7 +40,10 @@ export function Drawer(): ReactElement {
           <AppText variant="title">Simulated phone</AppText>
           <IconButton icon="close" label="Close simulated phone" onPress={() => setIsOpen(false)} />
         </Row>
+        <Buttons />
         <Conditions />
+        <HomeScreenWidget />
+        <SampleData />
         <ScheduledReminders />
       </ScrollView>
     </View>

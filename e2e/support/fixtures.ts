@@ -5,6 +5,7 @@ import { startWebServer, type WebServer } from "@/scripts/browser/server";
 /** Every test also fails on console errors or warnings, and on requests to another origin. */
 export const test = baseTest.extend<{ pageProblems: string[] }, { webServer: WebServer }>({
   webServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const server = await startWebServer();
       await provide(server);

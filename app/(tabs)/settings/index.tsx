@@ -1,12 +1,20 @@
 import type { ReactElement } from "react";
 
+import { BackupSettings } from "@/components/backup/BackupSettings";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
+import { AppSettings } from "@/components/settings/AppSettings";
+import { CountingSettings } from "@/components/settings/CountingSettings";
+import { NumberFormatSettings } from "@/components/settings/NumberFormatSettings";
 import { Screen } from "@/components/ui";
 
 export default function SettingsRoute(): ReactElement {
   return (
     <Screen title="Settings">
+      <CountingSettings />
       <ReminderSettings />
+      <NumberFormatSettings />
+      <BackupSettings />
+      <AppSettings />
     </Screen>
   );
 }

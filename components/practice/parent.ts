@@ -1,0 +1,1 @@
+export const PRACTICE_PARENT = { label: "Practice", href: "/practice" } as const;

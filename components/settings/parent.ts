@@ -1,0 +1,1 @@
+export const SETTINGS_PARENT = { label: "Settings", href: "/settings" } as const;
