@@ -1,0 +1,65 @@
+import citiesJson from "@/assets/locations/cities.json";
+
+import { normalizeSearchText } from "./normalize";
+import { haveSameOffsets } from "./time-zones";
+import type { CityTables, Location } from "./types";
+
+const TABLES: CityTables = citiesJson;
+const REGION_KEYS = TABLES.regions.map(({ label }) => ` ${normalizeSearchText(label)}`);
+const MAX_RESULT_COUNT = 40;
+
+export interface City {
+  id: number;
+  /** "Maharashtra, India" */
+  region: string;
+  location: Location;
+}
+
+function getCity(index: number): City {
+  const { label: region, tz } = TABLES.regions[TABLES.regionIndexes[index]];
+  const location = {
+    lat: TABLES.latitudes[index],
+    lon: TABLES.longitudes[index],
+    tz,
+    label: TABLES.names[index],
+  };
+  return { id: index, region, location };
+}
+
+function hasWordPrefix(index: number, word: string): boolean {
+  const searchKey = TABLES.searchKeys[index];
+  return (
+    searchKey.includes(`|${word}`) ||
+    searchKey.includes(` ${word}`) ||
+    REGION_KEYS[TABLES.regionIndexes[index]].includes(` ${word}`)
+  );
+}
+
+/** Ranks whole names, then name prefixes, then words of the name and region; each by population. */
+export function searchCities(query: string): City[] {
+  const text = normalizeSearchText(query);
+  const words = text.split(" ");
+  const prefix = `|${text}`;
+  const exactMatches: number[] = [];
+  const prefixMatches: number[] = [];
+  const wordMatches: number[] = [];
+  TABLES.searchKeys.forEach((searchKey, index) => {
+    if (searchKey.includes(prefix)) {
+      (searchKey.includes(`${prefix}|`) ? exactMatches : prefixMatches).push(index);
+    } else if (words.every((word) => hasWordPrefix(index, word))) {
+      wordMatches.push(index);
+    }
+  });
+  return [...exactMatches, ...prefixMatches, ...wordMatches]
+    .slice(0, MAX_RESULT_COUNT)
+    .map(getCity);
+}
+
+/** Returns the most populous cities whose clocks agree with `timeZone`. */
+export function listCitiesInTimeZone(timeZone: string): City[] {
+  const isRegionInZone = TABLES.regions.map(({ tz }) => haveSameOffsets(tz, timeZone));
+  return [...TABLES.regionIndexes.keys()]
+    .filter((index) => isRegionInZone[TABLES.regionIndexes[index]])
+    .slice(0, MAX_RESULT_COUNT)
+    .map(getCity);
+}
