@@ -11,9 +11,11 @@ import type { Location } from "@/services/locations/types";
 import {
   DEFAULT_MIN_POPULATION,
   MIN_POPULATION_BY_COUNTRY,
+  MISPLACED_TOWNS,
   NAME_GROUPS,
   PILGRIMAGE_TOWNS,
   SMALL_TOWNS,
+  ZONE_CORRECTIONS,
 } from "./curated";
 
 const COUNTRIES_WITH_STATES = ["AU", "CA", "GB", "IN", "US"];
@@ -37,6 +39,7 @@ function convertCity({
   population,
   loc,
 }: GeoNamesCity): SourceCity {
+  const key = `${name}, ${adminCode}, ${country}`;
   const [lon, lat] = loc.coordinates;
   const state =
     COUNTRIES_WITH_STATES.includes(country) && STATE_NAMES.get(`${country}.${adminCode}`);
@@ -46,13 +49,13 @@ function convertCity({
     otherNames: [],
     lat: Number(lat.toFixed(3)),
     lon: Number(lon.toFixed(3)),
-    tz: lookUpTimeZone(lat, lon),
+    tz: ZONE_CORRECTIONS[key] ?? lookUpTimeZone(lat, lon),
     country,
     region: [state, COUNTRY_NAMES.of(country)].filter(Boolean).join(", "),
     isNotable:
       population >= (MIN_POPULATION_BY_COUNTRY[country] ?? DEFAULT_MIN_POPULATION) ||
       featureCode === CAPITAL_FEATURE_CODE ||
-      SMALL_TOWNS.includes(`${name}, ${adminCode}, ${country}`),
+      SMALL_TOWNS.includes(key),
   };
 }
 
@@ -108,11 +111,10 @@ export function selectCities(): SourceCity[] {
   const pilgrimageTowns = PILGRIMAGE_TOWNS.map(({ name, state, lat, lon }) =>
     createIndianCity({ lat, lon, tz: REFERENCE_LOCATION.tz, label: name }, state),
   );
-  const pilgrimageNames = new Set(pilgrimageTowns.map(getFullName));
+  const excludedNames = new Set([...MISPLACED_TOWNS, ...pilgrimageTowns.map(getFullName)]);
   const largestByZone = new Set(keepFirstByKey(allCities, ({ tz }) => tz));
   const listedCities = allCities.filter(
-    (city) =>
-      (city.isNotable || largestByZone.has(city)) && !pilgrimageNames.has(getFullName(city)),
+    (city) => (city.isNotable || largestByZone.has(city)) && !excludedNames.has(getFullName(city)),
   );
   // The picker could not tell two towns of one name and region apart, so the larger is kept.
   return keepFirstByKey(

@@ -1,7 +1,7 @@
 import citiesJson from "@/assets/locations/cities.json";
 
 import { normalizeSearchText } from "./normalize";
-import { haveSameOffsets } from "./time-zones";
+import { findMainCity } from "./time-zones";
 import type { CityTables, Location } from "./types";
 
 const TABLES: CityTables = citiesJson;
@@ -55,11 +55,15 @@ export function searchCities(query: string): City[] {
     .map(getCity);
 }
 
-/** Returns the most populous cities whose clocks agree with `timeZone`. */
-export function listCitiesInTimeZone(timeZone: string): City[] {
-  const isRegionInZone = TABLES.regions.map(({ tz }) => haveSameOffsets(tz, timeZone));
+/** Returns the most populous cities of `timeZone`, or of the world for a zone that has none. */
+export function listSuggestedCities(timeZone: string): City[] {
+  const mainCity = findMainCity(timeZone);
   return [...TABLES.regionIndexes.keys()]
-    .filter((index) => isRegionInZone[TABLES.regionIndexes[index]])
+    .filter((index) => !mainCity || TABLES.regions[TABLES.regionIndexes[index]].tz === mainCity.tz)
     .slice(0, MAX_RESULT_COUNT)
     .map(getCity);
+}
+
+export function isListedCity({ lat, label }: Location): boolean {
+  return TABLES.names.some((name, index) => name === label && TABLES.latitudes[index] === lat);
 }
