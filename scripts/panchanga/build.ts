@@ -13,6 +13,7 @@ import {
   TITHI_CYCLE,
   toEpochSeconds,
 } from "./longitudes";
+import { computeSunTable } from "./sun";
 import { writeJson } from "./write-json";
 
 /** Rules for the first and last covered days read tithis up to this far outside them. */
@@ -38,6 +39,7 @@ function computeEphemeris(): EphemerisTables {
     newMoonSigns: newMoons.map((time) => getSegmentIndex(SIGN_CYCLE, time)),
     nakshatraStarts: listSegmentStarts(NAKSHATRA_CYCLE, start, end).map(toAlmanacSeconds),
     signStarts: listSegmentStarts(SIGN_CYCLE, start, end).map(toEpochSeconds),
+    sun: computeSunTable(start, end),
     lunarEclipses: listLunarEclipses(start, end),
     solarEclipses: listSolarEclipses(start, end),
   };

@@ -1,11 +1,8 @@
 import {
   Body,
   EclipseKind,
-  GeoVector,
   NextGlobalSolarEclipse,
   NextLunarEclipse,
-  RotateVector,
-  Rotation_EQJ_EQD,
   SearchGlobalSolarEclipse,
   SearchLunarEclipse,
   SiderealTime,
@@ -17,6 +14,7 @@ import type { Interval } from "@/services/panchanga/intervals";
 import type { EphemerisTables } from "@/services/panchanga/types";
 
 import { toEpochSeconds } from "./longitudes";
+import { getEquatorialVector } from "./sun";
 
 /** The penumbra crosses the Earth within this many hours either side of the peak. */
 const SOLAR_HALF_SPAN_HOURS = 4;
@@ -46,7 +44,7 @@ export function listLunarEclipses(
 }
 
 function getPositionKm(body: Body, time: AstroTime): number[] {
-  const { x, y, z } = RotateVector(Rotation_EQJ_EQD(time), GeoVector(body, time, true));
+  const { x, y, z } = getEquatorialVector(body, time);
   return [x, y, z].map((distanceAu) => Math.round(distanceAu * KM_PER_AU));
 }
 

@@ -67,7 +67,7 @@ export function selectPeriodDay(
 }
 
 export function createTithiTiming(tithi: Tithi, dayNumber: number): Timing {
-  return { dayNumber, window: tithi, windowLabel: `${tithi.name} tithi` };
+  return { dayNumber, window: tithi, windowLabel: tithi.name };
 }
 
 export const applySunriseRule: TimingRule = ({ observer, tithi }) =>

@@ -1,23 +1,14 @@
-import { getMoonPosition, getPosition, getTimes } from "suncalc";
+import { getMoonPosition, getPosition } from "suncalc";
 
 import { getOffsetSchedule, getUtcOffsetMinutes, type Location } from "@/services/locations";
 
+import { computeDaylight, SUNRISE_ALTITUDE_DEGREES, type Daylight } from "./daylight";
 import { DAY_MS, findTransition, HOUR_MS, MINUTE_MS, type Interval } from "./intervals";
 
-/**
- * Almanacs take moonrise as the disc's centre on the unrefracted horizon. suncalc reports
- * refracted altitudes, in which that horizon is at 29 arcminutes.
- */
-const MOONRISE_ALTITUDE_DEGREES = 29 / 60;
-/** The Sun rises with its centre 50 arcminutes below the unrefracted horizon. */
-const SUNRISE_ALTITUDE_DEGREES = MOONRISE_ALTITUDE_DEGREES - 50 / 60;
+/** suncalc adds this much refraction to altitudes at and below the geometric horizon. */
+const HORIZON_REFRACTION_DEGREES = 29 / 60;
 /** Consecutive moonrises are closer than this outside the polar regions. */
 const MOONRISE_SEARCH_MS = 28 * HOUR_MS;
-
-interface Daylight extends Interval {
-  /** True when the Sun does not rise or set, and 06:00 to 18:00 solar time is used. */
-  isApproximate: boolean;
-}
 
 /** The sky at one location. A `dayNumber` counts the location's dates from 1970-01-01. */
 export interface Observer {
@@ -31,6 +22,7 @@ export interface Observer {
   /** Returns the midnight-to-midnight day that contains `instant`. */
   findCivilDay(instant: number): number;
   isSunUp(instant: number): boolean;
+  /** As in almanacs, the Moon is up when its centre is above the unrefracted horizon. */
   isMoonUp(instant: number): boolean;
   /** Returns null when the Moon stays up or down for the day after `instant`. */
   findNextMoonrise(instant: number): number | null;
@@ -44,24 +36,11 @@ export function createObserver(location: Location): Observer {
   const getOffsetMs = (instant: number): number =>
     getUtcOffsetMinutes(offsetSchedule, instant) * MINUTE_MS;
 
-  function computeDaylight(dayNumber: number): Daylight {
-    const utcNoon = (dayNumber + 0.5) * DAY_MS;
-    const { sunrise, sunset, solarNoon } = getTimes(
-      new Date(utcNoon - getOffsetMs(utcNoon)),
-      lat,
-      lon,
-    );
-    if (sunrise && sunset) {
-      return { start: sunrise.getTime(), end: sunset.getTime(), isApproximate: false };
-    }
-    const noon = solarNoon.getTime();
-    return { start: noon - 6 * HOUR_MS, end: noon + 6 * HOUR_MS, isApproximate: true };
-  }
-
   function getDaylight(dayNumber: number): Daylight {
     let daylight = daylightCache.get(dayNumber);
     if (!daylight) {
-      daylight = computeDaylight(dayNumber);
+      const utcNoon = (dayNumber + 1 / 2) * DAY_MS;
+      daylight = computeDaylight(location, utcNoon - getOffsetMs(utcNoon));
       daylightCache.set(dayNumber, daylight);
     }
     return daylight;
@@ -80,7 +59,7 @@ export function createObserver(location: Location): Observer {
   }
 
   const isMoonUp = (instant: number): boolean =>
-    getMoonPosition(new Date(instant), lat, lon).altitude >= MOONRISE_ALTITUDE_DEGREES;
+    getMoonPosition(new Date(instant), lat, lon).altitude >= HORIZON_REFRACTION_DEGREES;
 
   return {
     location,
@@ -90,7 +69,8 @@ export function createObserver(location: Location): Observer {
     findCivilDay,
     isMoonUp,
     isSunUp: (instant) =>
-      getPosition(new Date(instant), lat, lon).altitude >= SUNRISE_ALTITUDE_DEGREES,
+      getPosition(new Date(instant), lat, lon).altitude >=
+      SUNRISE_ALTITUDE_DEGREES + HORIZON_REFRACTION_DEGREES,
     getNight: (dayNumber) => ({
       start: getDaylight(dayNumber).end,
       end: getSunrise(dayNumber + 1),

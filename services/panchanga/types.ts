@@ -36,7 +36,7 @@ export interface Observance extends UtcWindow {
   /** The date at the location on which to observe. */
   observedDate: DayKey;
   suggestion: string;
-  /** What the window is, such as "Tithi" or "Evening worship". */
+  /** What the window is, such as a tithi's name or "Evening worship". */
   windowLabel: string;
   /** When to break the fast. Ekadashi only. */
   parana?: UtcWindow;
@@ -72,6 +72,8 @@ export interface EphemerisTables {
   nakshatraStarts: number[];
   /** Starts at Mesha. */
   signStarts: number[];
+  /** Values a day apart from `start`. The transit delay is from mean noon to solar noon. */
+  sun: { start: number; declinationDegrees: number[]; transitDelaySeconds: number[] };
   /** First and last contact with the umbra, and the total phase where there is one. */
   lunarEclipses: { partial: Interval; total: Interval | null }[];
   /** `samples` are an hour apart from `start`, when Greenwich is at `siderealDegrees`. */
