@@ -1,7 +1,1 @@
-import type { ReactElement } from "react";
-
-import { Screen } from "@/components/ui";
-
-export default function CalendarRoute(): ReactElement {
-  return <Screen title="Calendar">{null}</Screen>;
-}
+export { CalendarScreen as default } from "@/components/calendar/CalendarScreen";

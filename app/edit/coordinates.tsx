@@ -1,0 +1,1 @@
+export { CoordinatesEditor as default } from "@/components/locations/CoordinatesEditor";

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { LocationButton } from "@/components/locations/LocationButton";
+import { LocationPrompt } from "@/components/locations/LocationPrompt";
+import { AppText, Button, Row, ScreenFrame, ScreenHeader } from "@/components/ui";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { useAlmanac } from "@/hooks/useAlmanac";
+import { useContentPadding } from "@/hooks/useContentPadding";
+import { useEnvironment } from "@/hooks/useEnvironment";
+import { useSelectedDay } from "@/hooks/useSelectedDay";
+import { formatLongDate, toMonthKey, type DayKey } from "@/services/dates";
+import { getCalendarMonth } from "@/services/panchanga";
+
+import { CalendarSettings } from "./CalendarSettings";
+import { DayAgenda } from "./DayAgenda";
+import { MonthPanel } from "./MonthPanel";
+import { RemainingDays } from "./RemainingDays";
+
+export function CalendarScreen(): ReactElement {
+  const almanac = useAlmanac();
+  const { today } = useEnvironment();
+  const [selectedDay, selectDay] = useSelectedDay();
+  const monthKey = toMonthKey(selectedDay);
+  const month = useMemo(() => getCalendarMonth(almanac, monthKey), [almanac, monthKey]);
+
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const agendaOffset = useRef(0);
+  const shouldScroll = useRef(true);
+
+  function selectWithoutScrolling(day: DayKey): void {
+    if (day === selectedDay) return;
+    shouldScroll.current = false;
+    selectDay(day);
+  }
+
+  // A reminder or the list below can select a day while its agenda is scrolled out of view.
+  useEffect(() => {
+    if (shouldScroll.current) {
+      scrollView.current?.scrollTo({ y: agendaOffset.current, animated: !isMotionReduced });
+    }
+    shouldScroll.current = true;
+  }, [selectedDay, isMotionReduced]);
+
+  return (
+    <ScreenFrame>
+      <ScrollView ref={scrollView} contentContainerStyle={[styles.content, useContentPadding()]}>
+        <ScreenHeader title="Calendar" accessory={<LocationButton />} />
+        <LocationPrompt />
+        <MonthPanel {...month} selectedDay={selectedDay} onSelect={selectWithoutScrolling} />
+        <Row
+          isSpread
+          style={styles.dayHeader}
+          onLayout={({ nativeEvent }) => {
+            agendaOffset.current = nativeEvent.layout.y;
+          }}
+        >
+          <AppText role="heading" aria-level={2} variant="subheadBold">
+            {formatLongDate(selectedDay, today)}
+          </AppText>
+          {selectedDay !== today && (
+            <Button
+              label="Go to today"
+              variant="plain"
+              isCompact
+              onPress={() => selectWithoutScrolling(today)}
+            />
+          )}
+        </Row>
+        <DayAgenda almanac={almanac} day={selectedDay} />
+        <RemainingDays days={month.days} selectedDay={selectedDay} onSelect={selectDay} />
+        <CalendarSettings />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  dayHeader: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.sm, paddingLeft: SPACING.xs },
+});

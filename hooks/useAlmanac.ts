@@ -1,0 +1,12 @@
+import { useMemo } from "react";
+
+import { createAlmanac, type Almanac } from "@/services/panchanga";
+
+import { useLocation } from "./useLocation";
+import { useSettings } from "./useSettings";
+
+export function useAlmanac(): Almanac {
+  const { location } = useLocation();
+  const { tradition } = useSettings();
+  return useMemo(() => createAlmanac(location, tradition), [location, tradition]);
+}
