@@ -1,3 +1,70 @@
-export function ReminderSettings(): null {
-  return null;
+import { format } from "date-fns/format";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CalendarSettings } from "@/components/calendar/CalendarSettings";
+import { Banner, DateTimeField, ListGroup, ListRow, SwitchRow } from "@/components/ui";
+import { SPACING } from "@/constants/layout";
+import { useEnvironment } from "@/hooks/useEnvironment";
+import { useReminders } from "@/hooks/useReminders";
+import { useServices } from "@/hooks/useServices";
+import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { OBSERVANCE_TYPES } from "@/services/panchanga";
+import { getReminderDate } from "@/services/reminders";
+
+import { NextReminderRow } from "./NextReminderRow";
+
+export function ReminderSettings(): ReactElement {
+  const router = useRouter();
+  const { reminders } = useServices();
+  const { today } = useEnvironment();
+  const { scheduled, isPermissionDenied } = useReminders();
+  const { remindersOn, reminderTime, mutedReminderTypes } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const enabledTypes = OBSERVANCE_TYPES.filter((type) => !mutedReminderTypes.includes(type));
+  return (
+    <>
+      <ListGroup title="Reminders">
+        <SwitchRow
+          icon="bell"
+          title="Reminders"
+          subtitle="The evening before a special day"
+          isOn={remindersOn}
+          onChange={(isOn) => updateSettings({ remindersOn: isOn })}
+        />
+        {remindersOn && (
+          <View style={styles.timeField}>
+            <DateTimeField
+              mode="time"
+              label="Reminder time"
+              value={getReminderDate(today, reminderTime)}
+              onChange={(date) => updateSettings({ reminderTime: format(date, "HH:mm") })}
+            />
+          </View>
+        )}
+        {remindersOn && (
+          <ListRow
+            icon="sparkles"
+            title="Remind me of"
+            value={`${enabledTypes.length} of ${OBSERVANCE_TYPES.length} kinds`}
+            onPress={() => router.navigate("/settings/reminders")}
+          />
+        )}
+        {remindersOn && scheduled && <NextReminderRow reminder={scheduled.at(0)} />}
+      </ListGroup>
+      {isPermissionDenied && (
+        <Banner
+          tone="error"
+          message="Allow notifications for Smarani in your phone’s settings, then turn reminders on."
+          actions={[{ label: "Open settings", onPress: reminders.openSystemSettings }]}
+        />
+      )}
+      <CalendarSettings />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  timeField: { paddingVertical: SPACING.sm },
+});

@@ -1,7 +1,2 @@
-import type { Core } from "@/services/core";
-
-export type Reminders = object;
-
-export function createReminders(core: Core): Reminders {
-  return core.device.reminders;
-}
+export { getReminderDate, PLANNED_DAY_COUNT, planReminders, type Reminder } from "./plan";
+export { createReminders, type Reminders, type RemindersState } from "./reminders";
