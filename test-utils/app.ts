@@ -79,3 +79,7 @@ export function listSessions(app: Services) {
 export function getNotice(app: Services) {
   return app.notices.store.getState().notice?.message;
 }
+
+export function addRecording({ device, recordings }: App, content: string) {
+  return recordings.addDraft(device.createUri(new TextEncoder().encode(content)));
+}

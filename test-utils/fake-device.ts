@@ -13,6 +13,7 @@ export interface FakeDeviceOptions {
   platform?: System["platform"];
   locale?: Partial<Locale>;
   storage?: StorageDump;
+  remainingWrites?: number;
   fileContents?: Map<string, Uint8Array>;
 }
 
@@ -38,7 +39,7 @@ function createFakeSystem({ platform = "android", locale }: FakeDeviceOptions) {
 
 /** An in-memory phone. Its clock is the global one, so Jest's fake timers control it. */
 export function createFakeDevice(options: FakeDeviceOptions = {}) {
-  const disk = createFakeDisk();
+  const disk = createFakeDisk(options.remainingWrites);
   const widget = {
     content: null as WidgetContent,
     render: async (content: WidgetContent) => void (widget.content = content),

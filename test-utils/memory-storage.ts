@@ -3,9 +3,9 @@ import type { KeyValueStore, Storage } from "@/device/storage";
 export type StorageDump = Record<keyof Storage, Record<string, string>>;
 
 /** A disk that accepts `remainingWrites` more writes, then fails as a full or killed one does. */
-export function createFakeDisk() {
+export function createFakeDisk(remainingWrites = Infinity) {
   const disk = {
-    remainingWrites: Infinity,
+    remainingWrites,
     writeCount: 0,
     recordWrite() {
       if (disk.remainingWrites <= 0) throw new Error("ENOSPC: remainingWrites is 0");

@@ -6,13 +6,14 @@ import {
   openDatabase,
   vowSchema,
   type Mantra,
+  type Reading,
   type Session,
   type Settings,
   type Vow,
 } from "@/services/database";
 import { shiftDay } from "@/services/dates";
 
-import { MANTRA_DRAFT } from "./app";
+import { launchApp, MANTRA_DRAFT } from "./app";
 import { createFakeDevice } from "./fake-device";
 import { dumpStorage } from "./memory-storage";
 import { NOW, TODAY } from "./time";
@@ -36,6 +37,19 @@ export function buildVow(fields?: Partial<Vow>): Vow {
     milestones: [],
     ...fields,
   });
+}
+
+export function buildReading(fields?: Partial<Reading>): Reading {
+  return {
+    id: "reading",
+    title: "Bhagavad Gita",
+    unit: "chapter",
+    total: 18,
+    position: 0,
+    completionCount: 0,
+    updatedAt: NOW.toISOString(),
+    ...fields,
+  };
 }
 
 /** Returns one session of `count` on each of the `dayCount` days that end on `lastDay`. */
@@ -86,4 +100,8 @@ export function toStorageDump(backup: Backup) {
   staged.activate();
   database.removeInactiveGenerations();
   return dumpStorage(device.storage);
+}
+
+export function launchWithData(fields: BackupFields) {
+  return launchApp({ storage: toStorageDump(buildBackup(fields)) });
 }

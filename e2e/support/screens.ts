@@ -4,6 +4,7 @@ import { createSampleBackup } from "@/dev/sample-data";
 import { TODAY } from "@/test-utils/time";
 
 import { getButton } from "./app";
+import { chooseBackupFile } from "./flows";
 
 export const SAMPLE = createSampleBackup({
   today: TODAY,
@@ -22,14 +23,6 @@ SAMPLE.routineRuns = [0, 1, 3].map((stepIndex) => ({
   done: stepIndex === routine.steps.length,
   readingCounts: stepIndex === 3 ? { 1: 1 } : ({} as Record<string, number>),
 }));
-
-export async function chooseBackupFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Restore backup").click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "backup", mimeType: "application/octet-stream", buffer });
-}
 
 export interface ScreenCase {
   name: string;
@@ -80,6 +73,8 @@ export const DETAIL_SCREENS: ScreenCase[] = [
   { name: "run-summary", path: "/run/step-3" },
   { name: "mantra-picker", path: "/", prepare: clickButton(/Change mantra/) },
   { name: "button-test", path: "/settings/buttons", prepare: (page) => page.keyboard.press("m") },
+  { name: "location", path: "/edit/location" },
+  { name: "reminders", path: "/settings/reminders" },
   { name: "about", path: "/settings/about" },
   { name: "not-found", path: "/unknown" },
   {

@@ -51,7 +51,7 @@ async function buildImages(): Promise<void> {
   for (const { path, size, html } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0">${html}</body>`);
-    await page.screenshot({ path, omitBackground: true });
+    await page.screenshot({ path, type: "png", omitBackground: true });
   }
   await browser.close();
 }

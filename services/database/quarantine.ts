@@ -31,7 +31,7 @@ export function createQuarantine(history: TransactionalStore, clock: Clock): Qua
     addRecord(recordKey, text, relatedWrites = {}) {
       const key = `${UNREPORTED_PREFIX}${clock.getTime()}/${recordKey}`;
       // Sessions are read during rendering, when subscribers must not be notified.
-      queueMicrotask(() => store.setState({ recordKeys: listRecordKeys() }));
+      void Promise.resolve().then(() => store.setState({ recordKeys: listRecordKeys() }));
       return history.commitOrDefer({ [key]: text, ...relatedWrites });
     },
     acknowledgeRecords() {

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import type { MonthKey } from "@/services/dates";
 
-import { applyDeltas, listSessionDeltas, type Totals } from "./daily-totals";
+import { applyDeltas, listSessionDeltas } from "./daily-totals";
 import type { Quarantine } from "./quarantine";
 import { settingsSchema, type Session, type Settings } from "./schemas";
 import { parseRecord, serializeChanges } from "./serialization";
@@ -11,6 +11,7 @@ import {
   monthSessionsSchema,
   TABLE_NAMES,
   TABLE_SCHEMAS,
+  type Changes,
   type Data,
   type TableName,
   type Tables,
@@ -33,7 +34,9 @@ function readRecord<Value>(
   if (json === undefined) return undefined;
   const record = parseRecord(schema, json);
   if (record === undefined) {
-    quarantine.addRecord(recordKey, json, { [keyPrefix + recordKey]: null });
+    // Damaged totals stay until their rebuild overwrites them, so a kill cannot skip the rebuild.
+    const removal = recordKey.startsWith("totals/") ? {} : { [keyPrefix + recordKey]: null };
+    quarantine.addRecord(recordKey, json, removal);
   }
   return record;
 }
@@ -49,12 +52,13 @@ function readTable(source: RecordSource, tableName: TableName, ids: string[]): o
 }
 
 /** Recounts the totals of `months` from the per-day splits of the sessions. */
-function rebuildTotals(source: RecordSource, data: Data, months: MonthKey[]): Totals {
+function rebuildTotals(source: RecordSource, data: Data, months: MonthKey[]): Changes["totals"] {
   const deltas = data.sessionMonths
     .flatMap((month) => readMonthSessions(source, month))
     .flatMap(listSessionDeltas)
     .filter(({ day }) => months.some((month) => day.startsWith(month)));
-  return applyDeltas({}, deltas);
+  const rebuilt = applyDeltas({}, deltas);
+  return Object.fromEntries(months.map((month) => [month, rebuilt[month] ?? null]));
 }
 
 export function readData(source: RecordSource, defaultSettings: Settings): Data {
