@@ -3,6 +3,7 @@ import { TODAY } from "@/test-utils/time";
 
 import { getButton, getField, getVisibleText, openApp } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { toggleCondition } from "./support/simulator";
 
 test("a bad value gets a message and keeps what was typed", async ({ page }) => {
   await openApp(page, "/edit/mantra");

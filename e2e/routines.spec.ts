@@ -51,13 +51,15 @@ test("a routine that was left resumes from Today", async ({ page }) => {
 test("steps are reordered by dragging", async ({ page }) => {
   await openApp(page, "/practice/routines", BACKUP);
   await getButton(page, "Edit Morning").click();
-  const handles = page.getByTestId("step-handle");
-  await handles.first().hover();
-  const destination = (await handles.nth(1).boundingBox())!;
+  const [dragged, displaced] = ["Gayatri", "Sri Rama"].map((hasText) => page.getByTestId("step-handle").filter({ hasText }));
+  // The list accepts a drag once it has measured its rows and positioned them absolutely.
+  await expect(page.locator('[style*="position: absolute"]').filter({ has: dragged })).not.toHaveCount(0);
+  const { x, y } = (await displaced.boundingBox())!;
+  await dragged.hover();
   await page.mouse.down();
-  await page.waitForTimeout(300);
-  await page.mouse.move(destination.x + 100, destination.y + 60, { steps: 20 });
-  await page.waitForTimeout(300);
+  await page.clock.runFor(300);
+  await page.mouse.move(x + 100, y + 60, { steps: 20 });
+  await expect.poll(async () => (await displaced.boundingBox())!.y).toBeLessThan(y - 100);
   await page.mouse.up();
   await expect(getVisibleText(page, "1. Sri Rama")).toBeVisible();
   await getButton(page, "Save").click();

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, TextInput } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import type * as Reanimated from "react-native-reanimated";
 
 import * as strandModule from "@/components/counter/BeadStrand";
 import { addPresses, getSessionTotal } from "@/test-utils/app";
@@ -51,6 +52,9 @@ test.each([
 });
 
 test("a press renders no bead", async () => {
+  // Reanimated's Jest mock returns a new derived value on each render; the real one is stable.
+  const derivedValue = { get: () => 0 } as Reanimated.DerivedValue<number>;
+  jest.spyOn(jest.requireMock<typeof Reanimated>("react-native-reanimated"), "useDerivedValue").mockReturnValue(derivedValue);
   const renderStrand = jest.spyOn(strandModule, "BeadStrand");
   const app = await renderCounter();
   fireEvent(screen.getByTestId("bead-position"), "layout", {

@@ -1,5 +1,5 @@
 import { ExpoRoot } from "expo-router";
-import { useEffect, useState, type ComponentProps, type ReactElement } from "react";
+import { memo, useEffect, useState, type ComponentProps, type ReactElement } from "react";
 
 import type { DeviceUi } from "@/device/ui";
 import { DeviceUiContext, ServicesContext } from "@/providers/contexts";
@@ -14,6 +14,9 @@ interface AppRootProps {
   /** Runs for each new window. The process can be older, when the widget started it. */
   onMount?: () => unknown;
 }
+
+// ExpoRoot remounts every screen when it renders again.
+const Router = memo(ExpoRoot);
 
 type Startup = { services: Services } | { error: unknown };
 
@@ -33,7 +36,7 @@ export function AppRoot({ routes, deviceUi, getServices, onMount }: AppRootProps
     <DeviceUiContext value={deviceUi}>
       {"services" in startup ? (
         <ServicesContext value={startup.services}>
-          <ExpoRoot context={routes} />
+          <Router context={routes} />
         </ServicesContext>
       ) : (
         <ErrorScreen error={startup.error} retry={() => setStartup(startServices(getServices))} />

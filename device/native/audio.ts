@@ -12,7 +12,7 @@ import { Platform } from "react-native";
 import type { Audio, ClipOptions, ClipPlayer, PlaybackOutcome } from "../audio";
 import { SOUND_ASSETS } from "./sounds";
 
-/** iOS can report a stop just before it reports the finish; this close to the end it is not a pause. */
+/** Players report brief stops around a restart and before a finish. This close to an end, a stop is not a pause. */
 const END_TOLERANCE_SECONDS = 0.05;
 
 function setPlaybackMode(interruptionMode: InterruptionMode): Promise<void> {
@@ -54,7 +54,7 @@ function openPlayer(
     if (outcome) {
       state = "ended";
       onEnd(outcome);
-    } else if (status.playing) {
+    } else if (status.playing && status.currentTime > END_TOLERANCE_SECONDS) {
       state = "playing";
     }
   });

@@ -10,8 +10,8 @@ const PRESS_INTERVAL_MS = 200;
 /** Writes `backup` to the browser's MMKV before the first page load; reloads keep later changes. */
 export async function seedStorage(page: Page, backup: Backup) {
   await page.addInitScript((dump) => {
-    if (location.protocol !== "http:" || sessionStorage.getItem("isSeeded")) return;
-    sessionStorage.setItem("isSeeded", "true");
+    if (location.protocol !== "http:" || document.cookie.includes("isSeeded")) return;
+    document.cookie = "isSeeded=true; path=/";
     for (const [instanceId, entries] of Object.entries(dump)) {
       for (const [key, value] of Object.entries(entries))
         localStorage.setItem(`${instanceId}\\${key}`, value);
