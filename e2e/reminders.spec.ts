@@ -42,14 +42,24 @@ test("a tapped reminder opens its day, each time", async ({ page }) => {
   await expect(getSelectedDay(page)).toHaveAccessibleName(/^Monday, 18 January/);
 });
 
-test("a reminder tapped over an editor keeps what was typed", async ({ page }) => {
+for (const row of ["Remind me of", "Place"]) {
+  test(`a reminder tapped on the screen behind "${row}" opens its day`, async ({ page }) => {
+    await getReminderSwitch(page).click();
+    await page.getByRole("button", { name: new RegExp(`^${row}`) }).click();
+    await tapReminder(page);
+    await expect(getSelectedDay(page)).toHaveAccessibleName(/^Monday, 18 January/);
+  });
+}
+
+test("a reminder tapped over an editor asks before discarding it", async ({ page }) => {
   await getReminderSwitch(page).click();
   await page.getByRole("button", { name: /^Place/ }).click();
   await page.getByRole("button", { name: "Enter coordinates" }).click();
   await page.getByLabel("Latitude").fill("18.52");
-  await tapReminder(page);
-  await expect(getSelectedDay(page)).toHaveAccessibleName(/^Monday, 18 January/);
-  await page.goBack();
+  await runInSimulator(page, async (drawer) => {
+    await drawer.getByRole("button", EKADASHI_REMINDER).click();
+    await page.getByRole("button", { name: "Keep editing" }).click();
+  });
   await expect(page.getByLabel("Latitude")).toHaveValue("18.52");
 });
 

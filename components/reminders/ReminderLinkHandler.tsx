@@ -1,18 +1,20 @@
-import { useRouter } from "expo-router";
-import { useEffect } from "react";
+import { useRouter, useSegments } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/hooks/useServices";
 
-/** Opens the calendar at the day of a tapped reminder. */
+/** Opens the calendar at the day of a tapped reminder, closing any screen above the tabs. */
 export function ReminderLinkHandler(): null {
   const router = useRouter();
   const { device } = useServices();
-  useEffect(
-    () =>
-      device.reminders.onNotificationPress((day) =>
-        router.navigate({ pathname: "/calendar", params: { day } }),
-      ),
-    [device, router],
-  );
+  const [rootSegment] = useSegments();
+
+  const openDay = useEffectEvent((day: string) => {
+    const href = { pathname: "/calendar", params: { day } } as const;
+    // navigate would stack a second set of tabs, and dismissTo cannot switch between tabs.
+    if (rootSegment !== "(tabs)" && router.canDismiss()) router.dismissTo(href);
+    else router.navigate(href);
+  });
+  useEffect(() => device.reminders.onNotificationPress((day) => openDay(day)), [device]);
   return null;
 }

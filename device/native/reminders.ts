@@ -37,6 +37,7 @@ async function scheduleNotification({
       data: { day },
       android: {
         channelId: CHANNEL.id,
+        smallIcon: "notification_icon",
         pressAction: { id: "default" },
         style: { type: AndroidStyle.BIGTEXT, text: body },
       },

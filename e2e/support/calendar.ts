@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 
-/** Opens `path` with the clock running from `time`. */
-export async function openAtTime(page: Page, path: string, time = "2027-01-08T10:00:00+05:30") {
-  await page.clock.install({ time: new Date(time) });
-  await page.goto(path);
+import { openApp } from "./app";
+
+/** Opens `path` on a fresh install, with the clock running from `time`. */
+export function openAtTime(page: Page, path: string, time = "2027-01-08T10:00:00+05:30") {
+  return openApp(page, path, undefined, new Date(time));
 }
 
 export function getSelectedDay(page: Page) {
