@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { LocationButton } from "@/components/locations/LocationButton";
 import { LocationPrompt } from "@/components/locations/LocationPrompt";
@@ -25,7 +24,6 @@ export function CalendarScreen(): ReactElement {
   const monthKey = toMonthKey(selectedDay);
   const month = useMemo(() => getCalendarMonth(almanac, monthKey), [almanac, monthKey]);
 
-  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const agendaOffset = useRef(0);
   const shouldScroll = useRef(true);
@@ -39,10 +37,10 @@ export function CalendarScreen(): ReactElement {
   // A reminder or the list below can select a day while its agenda is scrolled out of view.
   useEffect(() => {
     if (shouldScroll.current) {
-      scrollView.current?.scrollTo({ y: agendaOffset.current, animated: !isMotionReduced });
+      scrollView.current?.scrollTo({ y: agendaOffset.current, animated: false });
     }
     shouldScroll.current = true;
-  }, [selectedDay, isMotionReduced]);
+  }, [selectedDay]);
 
   return (
     <ScreenFrame>

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { Icon, ListGroup, ListRow, Sheet } from "@/components/ui";
+import { ListGroup, ListRow, RadioRow, Sheet } from "@/components/ui";
 import { useLocation } from "@/hooks/useLocation";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
 import type { Tradition } from "@/services/panchanga";
@@ -52,13 +52,11 @@ export function CalendarSettings(): ReactElement {
         <Sheet title="Tradition" onClose={() => setIsSheetOpen(false)}>
           <ListGroup footer="This can move Ekadashi, Janmashtami and Rama Navami by a day.">
             {TRADITIONS.map(({ value, name, description }) => (
-              <ListRow
+              <RadioRow
                 key={value}
-                role="radio"
-                aria-checked={value === tradition}
+                isSelected={value === tradition}
                 title={name}
                 subtitle={description}
-                accessory={<Icon name={value === tradition ? "checkCircle" : "circle"} />}
                 onPress={() => selectTradition(value)}
               />
             ))}

@@ -3,15 +3,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import {
-  Button,
-  EmptyState,
-  Icon,
-  ListGroup,
-  ListRow,
-  ModalScreen,
-  TextField,
-} from "@/components/ui";
+import { Button, EmptyState, ListGroup, ModalScreen, RadioRow, TextField } from "@/components/ui";
 import { SPACING } from "@/constants/layout";
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { useAction } from "@/hooks/useAction";
@@ -73,21 +65,17 @@ export function LocationPicker(): ReactElement {
           />
         ) : (
           <ListGroup title={query === "" ? "Suggestions" : "Results"}>
-            {cities.map(({ id, region, location }) => {
-              const isActive =
-                location.lat === activeLocation.lat && location.lon === activeLocation.lon;
-              return (
-                <ListRow
-                  key={id}
-                  role="radio"
-                  aria-checked={isActive}
-                  title={location.label}
-                  subtitle={region}
-                  accessory={isActive && <Icon name="check" />}
-                  onPress={() => selectLocation(location)}
-                />
-              );
-            })}
+            {cities.map(({ id, region, location }) => (
+              <RadioRow
+                key={id}
+                isSelected={
+                  location.lat === activeLocation.lat && location.lon === activeLocation.lon
+                }
+                title={location.label}
+                subtitle={region}
+                onPress={() => selectLocation(location)}
+              />
+            ))}
           </ListGroup>
         )}
       </KeyboardAwareScrollView>

@@ -6,7 +6,7 @@ const AYANAMSA_EPOCH = MakeTime(new Date("2026-01-01T00:00:00Z"));
 const PRECESSION_DEGREES_PER_DAY = 50.29 / 3600 / 365.25;
 
 /** An angle that grows through 360° in about `periodDays`, divided into equal segments. */
-export interface Cycle {
+interface Cycle {
   getDegrees(time: AstroTime): number;
   periodDays: number;
   segmentCount: number;

@@ -84,7 +84,7 @@ function formatCoordinate(degrees: number, axis: Axis): string {
 }
 
 /** "28.61° N, 77.21° E" */
-export function formatCoordinates({ lat, lon }: Coordinates): string {
+function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${formatCoordinate(lat, LATITUDE)}, ${formatCoordinate(lon, LONGITUDE)}`;
 }
 

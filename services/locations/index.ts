@@ -2,7 +2,6 @@
 export * from "./active-location";
 export * from "./coordinates";
 export {
-  findMainCity,
   formatTimeZone,
   getOffsetSchedule,
   getUtcOffsetMinutes,

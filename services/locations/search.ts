@@ -8,7 +8,7 @@ const TABLES: CityTables = citiesJson;
 const REGION_KEYS = TABLES.regions.map(({ label }) => ` ${normalizeSearchText(label)}`);
 const MAX_RESULT_COUNT = 40;
 
-export interface City {
+interface City {
   id: number;
   /** "Maharashtra, India" */
   region: string;

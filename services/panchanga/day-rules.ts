@@ -25,7 +25,7 @@ export function countSunrises(observer: Observer, tithi: Interval): number {
 }
 
 /** Returns the day of the first sunrise in `tithi`, or the day it starts when it is kshaya. */
-export function selectSunriseDay(observer: Observer, tithi: Interval): number {
+function selectSunriseDay(observer: Observer, tithi: Interval): number {
   const dayNumber = findNextSunriseDay(observer, tithi);
   return observer.getSunrise(dayNumber) < tithi.end ? dayNumber : dayNumber - 1;
 }

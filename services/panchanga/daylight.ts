@@ -3,7 +3,7 @@ import type { Location } from "@/services/locations";
 import { EPHEMERIS } from "./ephemeris";
 import { DAY_MS, HOUR_MS, SECOND_MS, type Interval } from "./intervals";
 
-// suncalc's getTimes also solves five kinds of twilight, which nearly doubles the cost of a month.
+// suncalc's getTimes is not used, because it also solves five kinds of twilight for each day.
 
 /** At sunrise the upper limb, refracted, is on the sea-level horizon, and the centre is here. */
 export const SUNRISE_ALTITUDE_DEGREES = -50 / 60;

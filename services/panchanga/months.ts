@@ -19,7 +19,7 @@ export interface CalendarDay {
   observances: Observance[];
 }
 
-export interface CalendarMonth {
+interface CalendarMonth {
   days: CalendarDay[];
   /** Empty outside the data. */
   lunarMonths: string[];
