@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useDeviceUi } from "@/hooks/useDeviceUi";
 import { usePalette } from "@/hooks/usePalette";
 import { useServices } from "@/hooks/useServices";
+import { MaxTextScaleContext } from "@/providers/contexts";
 import type { Mantra } from "@/services/database";
 import type { Pace } from "@/services/inputs";
 
@@ -13,6 +14,9 @@ import { CounterLayout } from "./CounterLayout";
 import { CountingSurface } from "./CountingSurface";
 import { PaceSheet } from "./PaceSheet";
 import { ScreenOffMode } from "./ScreenOffMode";
+
+/** Window height that each multiple of text scale needs if the ring is to keep a usable size. */
+const HEIGHT_PER_TEXT_SCALE = 430;
 
 interface CounterViewProps {
   mantra: Mantra;
@@ -25,6 +29,7 @@ export function CounterView({ mantra, stepStatus }: CounterViewProps): ReactElem
   const { device, inputs } = useServices();
   const { KeyCapture } = useDeviceUi();
   const palette = usePalette();
+  const maxTextScale = Math.max(1, useWindowDimensions().height / HEIGHT_PER_TEXT_SCALE);
   const isFocused = useIsFocused();
   const [screenMode, setScreenMode] = useState<"on" | "off" | "offButAwake">("on");
   const [paceMode, setPaceMode] = useState<Pace["mode"] | null>(null);
@@ -39,7 +44,7 @@ export function CounterView({ mantra, stepStatus }: CounterViewProps): ReactElem
   return (
     <View style={[styles.screen, { backgroundColor: palette.background }]}>
       {screenMode === "on" ? (
-        <>
+        <MaxTextScaleContext value={maxTextScale}>
           <CountingSurface malaSize={mantra.malaSize} />
           <CounterLayout
             mantra={mantra}
@@ -51,7 +56,7 @@ export function CounterView({ mantra, stepStatus }: CounterViewProps): ReactElem
               />
             }
           />
-        </>
+        </MaxTextScaleContext>
       ) : (
         <ScreenOffMode
           staysAwake={screenMode === "offButAwake"}

@@ -31,7 +31,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         role="tablist"
         style={[
           styles.bar,
-          { backgroundColor: palette.surface, boxShadow: `0 2px 16px ${palette.shadow}` },
+          {
+            backgroundColor: palette.surface,
+            borderColor: palette.separator,
+            boxShadow: `0 2px 16px ${palette.shadow}`,
+          },
         ]}
       >
         {state.routes.map((route, index) => {
@@ -72,7 +76,8 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     height: TAB_BAR_HEIGHT,
     flexDirection: "row",
-    padding: SPACING.xs,
+    padding: 3,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.round,
   },
   tab: {

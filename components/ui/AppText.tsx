@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { useContext, type ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import type { ColorToken } from "@/constants/palette";
 import { TYPE_STYLES, type TypeVariant } from "@/constants/typography";
 import { useDeviceUi } from "@/hooks/useDeviceUi";
 import { usePalette } from "@/hooks/usePalette";
+import { MaxTextScaleContext } from "@/providers/contexts";
 
 interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -20,7 +21,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const { fontSize, lineHeight, fontWeight, maxScale } = TYPE_STYLES[variant];
+  const { fontSize, lineHeight, fontWeight } = TYPE_STYLES[variant];
+  const maxScale = Math.min(TYPE_STYLES[variant].maxScale, useContext(MaxTextScaleContext));
   const scale = Math.min(useDeviceUi().textScale, maxScale);
   const typeStyle = { fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontWeight };
   return (
