@@ -51,9 +51,13 @@ test("a routine that was left resumes from Today", async ({ page }) => {
 test("steps are reordered by dragging", async ({ page }) => {
   await openApp(page, "/practice/routines", BACKUP);
   await getButton(page, "Edit Morning").click();
-  const [dragged, displaced] = ["Gayatri", "Sri Rama"].map((hasText) => page.getByTestId("step-handle").filter({ hasText }));
+  const [dragged, displaced] = ["Gayatri", "Sri Rama"].map((hasText) =>
+    page.getByTestId("step-handle").filter({ hasText }),
+  );
   // The list accepts a drag once it has measured its rows and positioned them absolutely.
-  await expect(page.locator('[style*="position: absolute"]').filter({ has: dragged })).not.toHaveCount(0);
+  await expect(
+    page.locator('[style*="position: absolute"]').filter({ has: dragged }),
+  ).not.toHaveCount(0);
   const { x, y } = (await displaced.boundingBox())!;
   await dragged.hover();
   await page.mouse.down();

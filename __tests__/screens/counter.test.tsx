@@ -54,7 +54,9 @@ test.each([
 test("a press renders no bead", async () => {
   // Reanimated's Jest mock returns a new derived value on each render; the real one is stable.
   const derivedValue = { get: () => 0 } as Reanimated.DerivedValue<number>;
-  jest.spyOn(jest.requireMock<typeof Reanimated>("react-native-reanimated"), "useDerivedValue").mockReturnValue(derivedValue);
+  jest
+    .spyOn(jest.requireMock<typeof Reanimated>("react-native-reanimated"), "useDerivedValue")
+    .mockReturnValue(derivedValue);
   const renderStrand = jest.spyOn(strandModule, "BeadStrand");
   const app = await renderCounter();
   fireEvent(screen.getByTestId("bead-position"), "layout", {
