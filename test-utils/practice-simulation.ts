@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { recountDailyTotals } from "@/dev/sample-data";
 import { createBackup, restoreBackup } from "@/services/backup";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createSimulation, stepArbitrary } from "@/test-utils/practice-simulation";
 import { NOW } from "@/test-utils/time";
