@@ -1,6 +1,5 @@
 import {
   getSessionDay,
-  listDailyTotals,
   type Changes,
   type DailyTotal,
   type Session,
@@ -40,7 +39,7 @@ function groupSessionsByMonth({ sessions, dailyTotals }: Backup): Record<MonthKe
 function normalizeVow(vow: Vow, totals: Totals, exportDay: DayKey): Vow {
   switch (vow.status) {
     case "active":
-      return reconcileVow({ ...vow, abandonedAt: null }, listDailyTotals(totals));
+      return reconcileVow({ ...vow, abandonedAt: null }, totals);
     case "completed":
       return {
         ...vow,

@@ -5,7 +5,6 @@ import {
   applyDeltas,
   getSessionDay,
   indexById,
-  listDailyTotals,
   listSessionDeltas,
   type Changes,
   type CountDelta,
@@ -22,13 +21,12 @@ import { isCountedByVow, reconcileVow } from "@/services/vows";
 export function deriveChanges(data: Data, deltas: CountDelta[]): Changes & { totals: Totals } {
   const changedTotals = applyDeltas(data.totals, deltas);
   const allTotals = { ...data.totals, ...changedTotals };
-  const dailyTotals = listDailyTotals(allTotals);
   const affectedVows = Object.values(data.vows).filter(
     (vow) => vow.status !== "abandoned" && deltas.some((delta) => isCountedByVow(vow, delta)),
   );
   return {
     totals: changedTotals,
-    vows: indexById(affectedVows.map((vow) => reconcileVow(vow, dailyTotals))),
+    vows: indexById(affectedVows.map((vow) => reconcileVow(vow, allTotals))),
     badges: findNewBadges(allTotals, data.badges),
   };
 }

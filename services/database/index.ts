@@ -1,3 +1,4 @@
+export * from "./cumulative-counts";
 export * from "./daily-totals";
 export { openDatabase, type Database } from "./database";
 export { createDefaultSettings, REFERENCE_LOCATION } from "./default-settings";

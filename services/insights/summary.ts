@@ -1,4 +1,4 @@
-import { getDayCount, listDailyTotals, type Data, type Totals } from "@/services/database";
+import { getDayCount, listLifetimeCounts, type Data, type Totals } from "@/services/database";
 import { getWeekday, getWeekStart, shiftDay, type DayKey } from "@/services/dates";
 import { getMantraName } from "@/services/mantras";
 import { sumValues } from "@/services/numbers";
@@ -80,11 +80,9 @@ export function listLifetimeTotals(
   data: Data,
 ): { mantraId: string | null; name: string; count: number }[] {
   const counts = new Map<string | null, number>();
-  for (const { mantraCounts } of listDailyTotals(data.totals)) {
-    for (const mantraId in mantraCounts) {
-      const key = mantraId in data.mantras ? mantraId : null;
-      counts.set(key, (counts.get(key) ?? 0) + mantraCounts[mantraId]);
-    }
+  for (const { mantraId, count } of listLifetimeCounts(data.totals)) {
+    const key = mantraId in data.mantras ? mantraId : null;
+    counts.set(key, (counts.get(key) ?? 0) + count);
   }
   return [...counts]
     .map(([mantraId, count]) => ({ mantraId, count, name: getMantraName(data, mantraId ?? "") }))

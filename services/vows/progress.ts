@@ -1,11 +1,12 @@
 import {
+  getCountSince,
   getDayCount,
   listSessionDeltas,
   type Session,
   type Totals,
   type Vow,
 } from "@/services/database";
-import { countDaysBetween, shiftDay, toMonthKey, type DayKey } from "@/services/dates";
+import { countDaysBetween, shiftDay, type DayKey } from "@/services/dates";
 import { sumValues } from "@/services/numbers";
 
 import { getMilestoneCount, isCountedByVow, MILESTONE_PERCENTS } from "./reconcile";
@@ -44,17 +45,7 @@ export type VowMilestone = { percent: number; count: number } & (
 
 export function getTrackedCount(vow: Vow, totals: Totals): number {
   if (vow.closingCount !== null) return Math.max(0, vow.closingCount - vow.alreadyCounted);
-  const startMonth = toMonthKey(vow.startDate);
-  let trackedCount = 0;
-  for (const [month, { dailyTotals }] of Object.entries(totals)) {
-    if (month < startMonth) continue;
-    for (const { date, mantraCounts } of dailyTotals) {
-      if (isCountedByVow(vow, { mantraId: vow.mantraId, day: date })) {
-        trackedCount += mantraCounts[vow.mantraId] ?? 0;
-      }
-    }
-  }
-  return trackedCount;
+  return getCountSince(totals, vow.mantraId, vow.startDate);
 }
 
 /** Returns the share of `sessions` that belongs to `vow`. */

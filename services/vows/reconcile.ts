@@ -1,4 +1,4 @@
-import type { CountDelta, DailyTotal, Vow } from "@/services/database";
+import { findDayReachingCount, type CountDelta, type Totals, type Vow } from "@/services/database";
 
 export const MILESTONE_PERCENTS = [10, 20, 30, 40, 50, 60, 70, 80, 90, 100];
 
@@ -14,33 +14,18 @@ export function isCountedByVow(vow: Vow, { mantraId, day }: Omit<CountDelta, "am
   );
 }
 
-/** Returns `vow` with the milestones and the status, active or completed, that `dailyTotals` give. */
-export function reconcileVow(vow: Vow, dailyTotals: DailyTotal[]): Vow {
-  const remainingPercents = MILESTONE_PERCENTS.filter(
-    (percent) => getMilestoneCount(vow.target, percent) > vow.alreadyCounted,
-  );
+/** Returns `vow` with the milestones and the status, active or completed, that `totals` give. */
+export function reconcileVow(vow: Vow, totals: Totals): Vow {
   const milestones: Vow["milestones"] = [];
-  let progress = vow.alreadyCounted;
-
-  for (const { date, mantraCounts } of dailyTotals) {
-    if (date < vow.startDate) continue;
-    progress += mantraCounts[vow.mantraId] ?? 0;
-    while (
-      remainingPercents.length > 0 &&
-      progress >= getMilestoneCount(vow.target, remainingPercents[0])
-    ) {
-      milestones.push({ pct: remainingPercents[0], reachedOn: date });
-      remainingPercents.shift();
-    }
-    if (progress >= vow.target) {
-      return {
-        ...vow,
-        milestones,
-        status: "completed",
-        completedAt: date,
-        closingCount: vow.target,
-      };
-    }
+  for (const pct of MILESTONE_PERCENTS) {
+    const trackedCount = getMilestoneCount(vow.target, pct) - vow.alreadyCounted;
+    if (trackedCount <= 0) continue;
+    const reachedOn = findDayReachingCount(totals, vow.mantraId, vow.startDate, trackedCount);
+    if (reachedOn !== undefined) milestones.push({ pct, reachedOn });
   }
-  return { ...vow, milestones, status: "active", completedAt: null, closingCount: null };
+
+  const completedAt = milestones.find(({ pct }) => pct === 100)?.reachedOn;
+  return completedAt === undefined
+    ? { ...vow, milestones, status: "active", completedAt: null, closingCount: null }
+    : { ...vow, milestones, status: "completed", completedAt, closingCount: vow.target };
 }

@@ -1,5 +1,5 @@
 import type { Core } from "@/services/core";
-import { listDailyTotals, type Data, type Totals, type Vow } from "@/services/database";
+import type { Data, Totals, Vow } from "@/services/database";
 import type { DayKey } from "@/services/dates";
 
 import type { VowDraft } from "./form";
@@ -29,8 +29,7 @@ export function createVow({ database, device }: Core, draft: VowDraft): string {
     abandonedAt: null,
     closingCount: null,
   };
-  const dailyTotals = listDailyTotals(database.store.getState().totals);
-  database.commit({ vows: { [id]: reconcileVow(vow, dailyTotals) } });
+  database.commit({ vows: { [id]: reconcileVow(vow, database.store.getState().totals) } });
   return id;
 }
 
