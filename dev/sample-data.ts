@@ -73,7 +73,7 @@ function createVows({ today, dayCount, vowCount }: SampleOptions, mantras: Mantr
     COLLECTION_SCHEMAS.vows.parse({
       id: createId(2, index),
       mantraId: mantras[(index + 1) % mantras.length].id,
-      target: index % 2 === 0 ? 2_400_000 * (index + 1) : 51_000,
+      target: index % 2 === 0 ? 2_400_000 * ((index % 40) + 1) : 51_000,
       startDate: shiftDay(today, 1 - dayCount + index),
       plannedDaily: index === 0 ? 648 : null,
       alreadyCounted: index === 0 ? 400_000 : 0,
