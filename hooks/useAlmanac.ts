@@ -3,10 +3,10 @@ import { useMemo } from "react";
 import { createAlmanac, type Almanac } from "@/services/panchanga";
 
 import { useLocation } from "./useLocation";
-import { useSettings } from "./useSettings";
+import { useSetting } from "./useSettings";
 
 export function useAlmanac(): Almanac {
   const { location } = useLocation();
-  const { tradition } = useSettings();
+  const tradition = useSetting("tradition");
   return useMemo(() => createAlmanac(location, tradition), [location, tradition]);
 }

@@ -10,7 +10,7 @@ import {
 
 import { useEnvironment } from "./useEnvironment";
 import { useServices } from "./useServices";
-import { useSettings } from "./useSettings";
+import { useSetting } from "./useSettings";
 
 interface ActiveLocation {
   location: Location;
@@ -24,7 +24,10 @@ interface ActiveLocation {
 
 export function useLocation(): ActiveLocation {
   const { database } = useServices();
-  const settings = useSettings();
+  const settings = {
+    location: useSetting("location"),
+    locationConfirmedInZone: useSetting("locationConfirmedInZone"),
+  };
   const { timeZone } = useEnvironment();
   const location = getActiveLocation(settings, timeZone);
   return {

@@ -9,7 +9,7 @@ import {
 } from "@/services/numbers";
 
 import { useEnvironment } from "./useEnvironment";
-import { useSettings } from "./useSettings";
+import { useSetting } from "./useSettings";
 
 export interface NumberFormat {
   style: NumberStyle;
@@ -19,7 +19,7 @@ export interface NumberFormat {
 }
 
 export function useNumberFormat(): NumberFormat {
-  const style = resolveNumberStyle(useSettings().numberFormat, useEnvironment().regionCode);
+  const style = resolveNumberStyle(useSetting("numberFormat"), useEnvironment().regionCode);
   return useMemo(
     () => ({
       style,

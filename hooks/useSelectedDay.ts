@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
+import { useCallback } from "react";
 import { z } from "zod";
 
 import type { DayKey } from "@/services/dates";
@@ -13,5 +14,9 @@ export function useSelectedDay(): [day: DayKey, selectDay: (day: DayKey) => void
   const { today } = useEnvironment();
   const selectedDay = dayParamSchema.safeParse(useLocalSearchParams().day).data ?? today;
   // Without the parameter, the selection follows today across midnight.
-  return [selectedDay, (day) => router.setParams({ day: day === today ? undefined : day })];
+  const selectDay = useCallback(
+    (day: DayKey) => router.setParams({ day: day === today ? undefined : day }),
+    [router, today],
+  );
+  return [selectedDay, selectDay];
 }

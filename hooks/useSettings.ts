@@ -5,8 +5,8 @@ import type { Settings } from "@/services/database";
 import { useAction } from "./useAction";
 import { useServices } from "./useServices";
 
-export function useSettings(): Settings {
-  return useStore(useServices().database.store, (data) => data.settings);
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useStore(useServices().database.store, (data) => data.settings[key]);
 }
 
 /** Returns a function that stores changed settings and reports success. */

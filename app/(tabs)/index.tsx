@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { HighlightPanel } from "@/components/calendar/HighlightPanel";
 import { UnsavedBanner } from "@/components/counter/UnsavedBanner";
@@ -11,7 +11,7 @@ import { JapaPanel } from "@/components/today/JapaPanel";
 import { Shortcuts } from "@/components/today/Shortcuts";
 import { UnfinishedRoutines } from "@/components/today/UnfinishedRoutines";
 
-export default function TodayRoute(): ReactElement {
+export default memo(function TodayRoute(): ReactElement {
   return (
     <GreetingScreen>
       <UnsavedBanner />
@@ -25,4 +25,4 @@ export default function TodayRoute(): ReactElement {
       <ActiveVows />
     </GreetingScreen>
   );
-}
+});

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { ListGroup, ListRow, Sheet } from "@/components/ui";
 import { useServices } from "@/hooks/useServices";
-import { useSettings } from "@/hooks/useSettings";
+import { useSetting } from "@/hooks/useSettings";
 import { exportBackup } from "@/services/backup";
 import { formatShortDate, toDayKey } from "@/services/dates";
 
@@ -11,7 +11,7 @@ import { WorkProgress } from "./WorkProgress";
 
 export function BackupSettings(): ReactElement {
   const services = useServices();
-  const { lastExportAt } = useSettings();
+  const lastExportAt = useSetting("lastExportAt");
   const [exportFraction, setExportFraction] = useState<number | null>(null);
 
   async function handleExport(): Promise<void> {

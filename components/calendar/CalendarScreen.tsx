@@ -1,14 +1,13 @@
-import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { LocationButton } from "@/components/locations/LocationButton";
 import { LocationPrompt } from "@/components/locations/LocationPrompt";
-import { AppText, Button, Row, ScreenFrame, ScreenHeader } from "@/components/ui";
+import { AppText, Button, Deferred, Row, ScreenFrame, ScreenHeader } from "@/components/ui";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { useAlmanac } from "@/hooks/useAlmanac";
 import { useContentPadding } from "@/hooks/useContentPadding";
 import { useEnvironment } from "@/hooks/useEnvironment";
-import { useSelectedDay } from "@/hooks/useSelectedDay";
 import { formatLongDate, toMonthKey, type DayKey } from "@/services/dates";
 import { getCalendarMonth } from "@/services/panchanga";
 
@@ -17,29 +16,38 @@ import { DayAgenda } from "./DayAgenda";
 import { MonthPanel } from "./MonthPanel";
 import { RemainingDays } from "./RemainingDays";
 
-export function CalendarScreen(): ReactElement {
+interface CalendarScreenProps {
+  selectedDay: DayKey;
+  onSelect: (day: DayKey) => void;
+}
+
+export const CalendarScreen = memo(function CalendarScreen({
+  selectedDay,
+  onSelect,
+}: CalendarScreenProps): ReactElement {
   const almanac = useAlmanac();
   const { today } = useEnvironment();
-  const [selectedDay, selectDay] = useSelectedDay();
   const monthKey = toMonthKey(selectedDay);
   const month = useMemo(() => getCalendarMonth(almanac, monthKey), [almanac, monthKey]);
 
   const scrollView = useRef<ScrollView>(null);
   const agendaOffset = useRef(0);
-  const shouldScroll = useRef(true);
+  const daySelectedInView = useRef<DayKey>(null);
 
-  function selectWithoutScrolling(day: DayKey): void {
-    if (day === selectedDay) return;
-    shouldScroll.current = false;
-    selectDay(day);
-  }
+  const selectWithoutScrolling = useCallback(
+    (day: DayKey) => {
+      daySelectedInView.current = day;
+      onSelect(day);
+    },
+    [onSelect],
+  );
 
   // A reminder or the list below can select a day while its agenda is scrolled out of view.
   useEffect(() => {
-    if (shouldScroll.current) {
+    if (selectedDay !== daySelectedInView.current) {
       scrollView.current?.scrollTo({ y: agendaOffset.current, animated: false });
     }
-    shouldScroll.current = true;
+    daySelectedInView.current = null;
   }, [selectedDay]);
 
   return (
@@ -68,14 +76,22 @@ export function CalendarScreen(): ReactElement {
           )}
         </Row>
         <DayAgenda almanac={almanac} day={selectedDay} />
-        <RemainingDays days={month.days} selectedDay={selectedDay} onSelect={selectDay} />
-        <CalendarSettings />
+        <Deferred>
+          <RemainingDays days={month.days} selectedDay={selectedDay} onSelect={onSelect} />
+          <CalendarSettings />
+        </Deferred>
       </ScrollView>
     </ScreenFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  dayHeader: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.sm, paddingLeft: SPACING.xs },
+  dayHeader: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: "center",
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+    paddingLeft: SPACING.xs,
+  },
 });

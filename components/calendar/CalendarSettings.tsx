@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { ListGroup, ListRow, RadioRow, Sheet } from "@/components/ui";
 import { useLocation } from "@/hooks/useLocation";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import type { Tradition } from "@/services/panchanga";
 
 const TRADITIONS: { value: Tradition; name: string; description: string }[] = [
@@ -20,7 +20,7 @@ const TRADITIONS: { value: Tradition; name: string; description: string }[] = [
 export function CalendarSettings(): ReactElement {
   const router = useRouter();
   const location = useLocation();
-  const { tradition } = useSettings();
+  const tradition = useSetting("tradition");
   const updateSettings = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { Touchable } from "@/components/ui";
@@ -23,7 +23,7 @@ interface DayCellProps extends CalendarDay {
   onSelect: (day: DayKey) => void;
 }
 
-export function DayCell({
+export const DayCell = memo(function DayCell({
   day,
   observances,
   today,
@@ -60,16 +60,18 @@ export function DayCell({
           {Number(day.slice(-2))}
         </Text>
       </View>
-      <View style={styles.markers}>
-        {listMarkers(observances)
-          .slice(0, MAX_MARKER_COUNT)
-          .map((marker) => (
-            <MarkerDot key={marker} marker={marker} />
-          ))}
-      </View>
+      {observances.length > 0 && (
+        <View style={styles.markers}>
+          {listMarkers(observances)
+            .slice(0, MAX_MARKER_COUNT)
+            .map((marker) => (
+              <MarkerDot key={marker} marker={marker} />
+            ))}
+        </View>
+      )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The spare height is below the markers, so that they are not read as the next week's.

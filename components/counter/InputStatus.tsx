@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { AppText, Icon, Row, type IconName } from "@/components/ui";
 import { SPACING } from "@/constants/layout";
 import { useServices } from "@/hooks/useServices";
-import { useSettings } from "@/hooks/useSettings";
+import { useSetting } from "@/hooks/useSettings";
 import type { MediaStatus } from "@/services/inputs";
 
 const MEDIA_LABELS: Record<MediaStatus, string> = {
@@ -28,7 +28,8 @@ function StatusItem({ icon, label }: { icon: IconName; label: string }): ReactEl
 }
 
 export function InputStatus(): ReactElement {
-  const { mediaButtons, volumeKeys } = useSettings();
+  const mediaButtons = useSetting("mediaButtons");
+  const volumeKeys = useSetting("volumeKeys");
   const { status } = useStore(useServices().inputs.media.store);
   return (
     <Row style={styles.items}>

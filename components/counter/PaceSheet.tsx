@@ -15,7 +15,7 @@ import {
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useRecordingUri } from "@/hooks/useRecordingUri";
 import { useServices } from "@/hooks/useServices";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import type { Mantra } from "@/services/database";
 import { COUNT_UNIT_OPTIONS } from "@/services/forms";
 import { createPaceFormSchema, getPaceTarget, type Pace } from "@/services/inputs";
@@ -30,7 +30,7 @@ interface PaceSheetProps {
 export function PaceSheet({ mode, mantra, onClose }: PaceSheetProps): ReactElement {
   const { counting, inputs } = useServices();
   const { style, formatExact } = useNumberFormat();
-  const { paceIntervalMs } = useSettings();
+  const paceIntervalMs = useSetting("paceIntervalMs");
   const updateSettings = useUpdateSettings();
   const step = useStore(counting.store, ({ activeSession }) => activeSession?.step);
   const { uri, isMissing } = useRecordingUri(mode === "loop" ? mantra.audioPath : null);

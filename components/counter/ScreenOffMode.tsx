@@ -10,13 +10,13 @@ import { ARTWORK } from "@/constants/palette";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import { useServices } from "@/hooks/useServices";
 import { useSessionTotal } from "@/hooks/useSessionTotal";
-import { useSettings } from "@/hooks/useSettings";
+import { useSetting } from "@/hooks/useSettings";
 
 const HOLD_TO_LEAVE_MS = 1000;
 
 function useLockedInputsMessage(): string {
   const { media, pacing } = useServices().inputs;
-  const { mediaButtons } = useSettings();
+  const mediaButtons = useSetting("mediaButtons");
   const { status } = useStore(media.store);
   const { pace, isSuspended } = useStore(pacing.store);
   const names = [
@@ -41,7 +41,7 @@ export function ScreenOffMode({
   onStayAwake,
   onLeave,
 }: ScreenOffModeProps): ReactElement {
-  const { volumeKeys } = useSettings();
+  const volumeKeys = useSetting("volumeKeys");
   const { formatExact } = useNumberFormat();
   return (
     <SafeAreaView style={styles.screen}>

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PRACTICE_PARENT } from "@/components/practice/parent";
@@ -16,7 +16,7 @@ import { HistoryDayGroup } from "./HistoryDayGroup";
 
 const PAGE_DAY_COUNT = 20;
 
-export function HistoryScreen(): ReactElement {
+export const HistoryScreen = memo(function HistoryScreen(): ReactElement {
   const router = useRouter();
   const data = useLiveData();
   const [minDayCount, setMinDayCount] = useState(PAGE_DAY_COUNT);
@@ -52,7 +52,7 @@ export function HistoryScreen(): ReactElement {
       />
     </ScreenFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

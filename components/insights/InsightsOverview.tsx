@@ -1,7 +1,15 @@
 import { useRouter } from "expo-router";
 import { memo, type ReactElement } from "react";
 
-import { Columns, EmptyState, ListGroup, ListRow, SectionTitle, StatTile } from "@/components/ui";
+import {
+  Columns,
+  Deferred,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  SectionTitle,
+  StatTile,
+} from "@/components/ui";
 import { useEnvironment } from "@/hooks/useEnvironment";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
 import type { Data } from "@/services/database";
@@ -66,16 +74,18 @@ export const InsightsOverview = memo(function InsightsOverview({
           caption={`${best?.dayCount ?? 0} of ${BEST_WEEKDAY_WEEKS} weeks`}
         />
       </Columns>
-      <HeatMap totals={data.totals} />
-      <SectionTitle>Milestones</SectionTitle>
-      <BadgeRow badges={data.badges} />
-      <ListGroup
-        title={`Lifetime · ${formatExact(sumValues(lifetimeTotals.map(({ count }) => count)))}`}
-      >
-        {lifetimeTotals.map(({ mantraId, name, count }) => (
-          <ListRow key={mantraId} title={name} value={formatCompact(count)} />
-        ))}
-      </ListGroup>
+      <Deferred>
+        <HeatMap totals={data.totals} />
+        <SectionTitle>Milestones</SectionTitle>
+        <BadgeRow badges={data.badges} />
+        <ListGroup
+          title={`Lifetime · ${formatExact(sumValues(lifetimeTotals.map(({ count }) => count)))}`}
+        >
+          {lifetimeTotals.map(({ mantraId, name, count }) => (
+            <ListRow key={mantraId} title={name} value={formatCompact(count)} />
+          ))}
+        </ListGroup>
+      </Deferred>
     </>
   );
 });

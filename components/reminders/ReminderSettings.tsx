@@ -9,7 +9,7 @@ import { SPACING } from "@/constants/layout";
 import { useEnvironment } from "@/hooks/useEnvironment";
 import { useReminders } from "@/hooks/useReminders";
 import { useServices } from "@/hooks/useServices";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import { OBSERVANCE_TYPES } from "@/services/panchanga";
 import { getReminderDate } from "@/services/reminders";
 
@@ -20,7 +20,9 @@ export function ReminderSettings(): ReactElement {
   const { reminders } = useServices();
   const { today } = useEnvironment();
   const { scheduled, isPermissionDenied } = useReminders();
-  const { remindersOn, reminderTime, mutedReminderTypes } = useSettings();
+  const remindersOn = useSetting("remindersOn");
+  const reminderTime = useSetting("reminderTime");
+  const mutedReminderTypes = useSetting("mutedReminderTypes");
   const updateSettings = useUpdateSettings();
   const enabledTypes = OBSERVANCE_TYPES.filter((type) => !mutedReminderTypes.includes(type));
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListGroup, SwitchRow } from "@/components/ui";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import { OBSERVANCE_TYPES, type ObservanceType } from "@/services/panchanga";
 
 const DESCRIPTIONS: Record<ObservanceType, string> = {
@@ -21,7 +21,7 @@ const DESCRIPTIONS: Record<ObservanceType, string> = {
 };
 
 export function ReminderTypeList(): ReactElement {
-  const { mutedReminderTypes } = useSettings();
+  const mutedReminderTypes = useSetting("mutedReminderTypes");
   const updateSettings = useUpdateSettings();
 
   function setTypeEnabled(type: ObservanceType, isEnabled: boolean): void {

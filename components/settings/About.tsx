@@ -18,7 +18,7 @@ export function About(): ReactElement {
       <ListGroup title="Data credits">
         <ListRow
           title="Sun and Moon"
-          subtitle="Calculated with Astronomy Engine by Don Cross (MIT licence)."
+          subtitle="Calculated with Astronomy Engine by Don Cross (MIT licence) and SunCalc by Volodymyr Agafonkin (BSD licence)."
         />
         <ListRow
           title="Cities"

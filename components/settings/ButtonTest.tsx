@@ -7,7 +7,7 @@ import { AppText, ListGroup, ListRow, Panel, type IconName } from "@/components/
 import { SPACING } from "@/constants/layout";
 import { useDeviceUi } from "@/hooks/useDeviceUi";
 import { useServices } from "@/hooks/useServices";
-import { useSettings } from "@/hooks/useSettings";
+import { useSetting } from "@/hooks/useSettings";
 import type { ButtonEvent, ButtonSource } from "@/services/inputs";
 
 const VISIBLE_PRESS_COUNT = 6;
@@ -20,7 +20,8 @@ const SOURCE_ICONS: Record<ButtonSource, IconName> = {
 export function ButtonTest(): ReactElement {
   const { inputs } = useServices();
   const { KeyCapture } = useDeviceUi();
-  const { mediaButtons, volumeKeys } = useSettings();
+  const mediaButtons = useSetting("mediaButtons");
+  const volumeKeys = useSetting("volumeKeys");
   const isFocused = useIsFocused();
   const [presses, setPresses] = useState<ButtonEvent[]>([]);
   useFocusEffect(

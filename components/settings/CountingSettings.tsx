@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
 import { ListGroup, ListRow, SwitchRow, type IconName } from "@/components/ui";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 
 interface SettingSwitchProps {
   setting: "mediaButtons" | "volumeKeys" | "haptics" | "bell" | "tickSound";
@@ -16,7 +16,7 @@ function SettingSwitch({ setting, ...rowProps }: SettingSwitchProps): ReactEleme
   return (
     <SwitchRow
       {...rowProps}
-      isOn={useSettings()[setting]}
+      isOn={useSetting(setting)}
       onChange={(isOn) => updateSettings({ [setting]: isOn })}
     />
   );

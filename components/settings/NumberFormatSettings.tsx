@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { ChoiceBar, Panel, SectionTitle } from "@/components/ui";
 import { useNumberFormat } from "@/hooks/useNumberFormat";
-import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
+import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 
 const EXAMPLE_COUNT = 1_080_000;
 const OPTIONS = [
@@ -21,7 +21,7 @@ export function NumberFormatSettings(): ReactElement {
         <ChoiceBar
           label="Number format"
           options={OPTIONS}
-          value={useSettings().numberFormat}
+          value={useSetting("numberFormat")}
           hint={`${formatExact(EXAMPLE_COUNT)} is shortened to ${formatCompact(EXAMPLE_COUNT)}`}
           onChange={(numberFormat) => updateSettings({ numberFormat })}
         />

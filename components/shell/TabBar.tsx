@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Icon, Touchable, type IconName } from "@/components/ui";
@@ -14,6 +14,25 @@ export const TABS: Record<string, { label: string; icon: IconName }> = {
   insights: { label: "Insights", icon: "insights" },
   settings: { label: "Settings", icon: "settings" },
 };
+
+const TabContent = memo(function TabContent({
+  routeName,
+  isSelected,
+}: {
+  routeName: string;
+  isSelected: boolean;
+}): ReactElement {
+  const { label, icon } = TABS[routeName];
+  const color = isSelected ? "tint" : "secondary";
+  return (
+    <>
+      <Icon name={icon} size={24} color={color} />
+      <AppText variant="controlLabel" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+    </>
+  );
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
@@ -39,22 +58,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         ]}
       >
         {state.routes.map((route, index) => {
-          const { label, icon } = TABS[route.name];
           const isSelected = index === state.index;
-          const color = isSelected ? "tint" : "secondary";
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={label}
+              aria-label={TABS[route.name].label}
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
               style={[styles.tab, isSelected && { backgroundColor: palette.tintWash }]}
             >
-              <Icon name={icon} size={24} color={color} />
-              <AppText variant="controlLabel" color={color} numberOfLines={1}>
-                {label}
-              </AppText>
+              <TabContent routeName={route.name} isSelected={isSelected} />
             </Touchable>
           );
         })}

@@ -9,6 +9,7 @@ export { Columns } from "./Columns";
 export { ConfirmRow } from "./ConfirmRow";
 export { ConfirmSheet } from "./ConfirmSheet";
 export { DateTimeField } from "./DateTimeField";
+export { Deferred } from "./Deferred";
 export { EmblemPanel } from "./EmblemPanel";
 export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";

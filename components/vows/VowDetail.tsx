@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import {
   EmblemPanel,
@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Columns,
+  Deferred,
   Panel,
   ProgressBar,
   Row,
@@ -25,7 +26,13 @@ import { VowActions } from "./VowActions";
 import { VowMilestones } from "./VowMilestones";
 import { VowPlanGroup } from "./VowPlanGroup";
 
-export function VowDetail({ vow, data }: { vow: Vow; data: Data }): ReactElement {
+export const VowDetail = memo(function VowDetail({
+  vow,
+  data,
+}: {
+  vow: Vow;
+  data: Data;
+}): ReactElement {
   const router = useRouter();
   const { today } = useEnvironment();
   const numberFormat = useNumberFormat();
@@ -93,8 +100,10 @@ export function VowDetail({ vow, data }: { vow: Vow; data: Data }): ReactElement
         />
       )}
       {plan && <VowPlanGroup plan={plan} />}
-      <VowMilestones vow={vow} progress={progress} />
-      <VowActions vow={vow} />
+      <Deferred>
+        <VowMilestones vow={vow} progress={progress} />
+        <VowActions vow={vow} />
+      </Deferred>
     </Screen>
   );
-}
+});

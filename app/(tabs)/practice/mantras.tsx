@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { PRACTICE_PARENT } from "@/components/practice/parent";
 import { MantraList } from "@/components/mantras/MantraList";
 import { AddButton, Screen } from "@/components/ui";
 
-export default function MantrasRoute(): ReactElement {
+export default memo(function MantrasRoute(): ReactElement {
   return (
     <Screen
       title="Mantras"
@@ -14,4 +14,4 @@ export default function MantrasRoute(): ReactElement {
       <MantraList />
     </Screen>
   );
-}
+});

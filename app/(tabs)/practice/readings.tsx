@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { PRACTICE_PARENT } from "@/components/practice/parent";
 import { ReadingList } from "@/components/readings/ReadingList";
 import { AddButton, Screen } from "@/components/ui";
 
-export default function ReadingsRoute(): ReactElement {
+export default memo(function ReadingsRoute(): ReactElement {
   return (
     <Screen
       title="Readings"
@@ -14,4 +14,4 @@ export default function ReadingsRoute(): ReactElement {
       <ReadingList />
     </Screen>
   );
-}
+});

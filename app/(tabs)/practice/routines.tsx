@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { PRACTICE_PARENT } from "@/components/practice/parent";
 import { RoutineList } from "@/components/routines/RoutineList";
 import { AddButton, Screen } from "@/components/ui";
 
-export default function RoutinesRoute(): ReactElement {
+export default memo(function RoutinesRoute(): ReactElement {
   return (
     <Screen
       title="Routines"
@@ -14,4 +14,4 @@ export default function RoutinesRoute(): ReactElement {
       <RoutineList />
     </Screen>
   );
-}
+});

@@ -1,20 +1,22 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { BackupSettings } from "@/components/backup/BackupSettings";
 import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AppSettings } from "@/components/settings/AppSettings";
 import { CountingSettings } from "@/components/settings/CountingSettings";
 import { NumberFormatSettings } from "@/components/settings/NumberFormatSettings";
-import { Screen } from "@/components/ui";
+import { Deferred, Screen } from "@/components/ui";
 
-export default function SettingsRoute(): ReactElement {
+export default memo(function SettingsRoute(): ReactElement {
   return (
     <Screen title="Settings">
       <CountingSettings />
-      <ReminderSettings />
-      <NumberFormatSettings />
-      <BackupSettings />
-      <AppSettings />
+      <Deferred>
+        <ReminderSettings />
+        <NumberFormatSettings />
+        <BackupSettings />
+        <AppSettings />
+      </Deferred>
     </Screen>
   );
-}
+});

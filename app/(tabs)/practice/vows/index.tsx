@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { PRACTICE_PARENT } from "@/components/practice/parent";
 import { VowList } from "@/components/vows/VowList";
 import { AddButton, Screen } from "@/components/ui";
 
-export default function VowsRoute(): ReactElement {
+export default memo(function VowsRoute(): ReactElement {
   return (
     <Screen
       title="Vows"
@@ -14,4 +14,4 @@ export default function VowsRoute(): ReactElement {
       <VowList />
     </Screen>
   );
-}
+});
