@@ -11,9 +11,11 @@ const APP_ID = "app.smarani.japa";
 
 /** Declared by the template or by a library, for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
+  "ACCESS_NETWORK_STATE",
   "ACCESS_NOTIFICATION_POLICY",
   "BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "READ_EXTERNAL_STORAGE",
+  "SCHEDULE_EXACT_ALARM",
   "SYSTEM_ALERT_WINDOW",
   "WRITE_EXTERNAL_STORAGE",
 ];

@@ -34,6 +34,18 @@ test("the Android manifest requests only permissions that the app uses", () => {
   ]);
 });
 
+test("the Android manifest removes the unused permissions that libraries declare", () => {
+  assert.deepEqual(listPermissions(readMainManifest(), { isRemoved: true }), [
+    "ACCESS_NETWORK_STATE",
+    "ACCESS_NOTIFICATION_POLICY",
+    "BROADCAST_CLOSE_SYSTEM_DIALOGS",
+    "READ_EXTERNAL_STORAGE",
+    "SCHEDULE_EXACT_ALARM",
+    "SYSTEM_ALERT_WINDOW",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+});
+
 test("Android cloud backup is off", () => {
   assert.match(readMainManifest(), /android:allowBackup="false"/);
 });
