@@ -24,6 +24,12 @@ const COLLECTIONS: Record<CollectionName, { label: string; keyField: string }> =
   badges: { label: "badge", keyField: "days" },
 };
 
+const FORMAT_NAMES: Record<string, string> = {
+  date: "date in the form 2027-01-31",
+  datetime: "date and time in the form 2027-01-31T06:00:00Z",
+  time: "time in the form 19:00",
+};
+
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
 
 function describeIssue(issue: z.core.$ZodRawIssue): string {
@@ -31,7 +37,7 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.code === "too_small" && issue.origin === "string") return "is empty";
   if (issue.code === "too_small") return Number(issue.input) < 0 ? "is negative" : "is too small";
   if (issue.code === "too_big") return "is too large";
-  if (issue.code === "invalid_format") return "is not a possible date or time";
+  if (issue.code === "invalid_format") return `is not a possible ${FORMAT_NAMES[issue.format]}`;
   return "has a value that is not allowed";
 }
 
