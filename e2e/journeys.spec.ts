@@ -1,6 +1,14 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getField, getVisibleText, openApp, openTab, pressKey, tapSurface } from "./support/app";
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openApp,
+  openTab,
+  pressKey,
+  tapSurface,
+} from "./support/app";
 import { openAtTime } from "./support/calendar";
 import { expect, test } from "./support/fixtures";
 import { moveToNewPhone } from "./support/flows";
@@ -58,7 +66,9 @@ test.describe("in New Jersey", () => {
     await getButton(page, /^Tradition/).click();
     await page.getByRole("radio", { name: /^ISKCON/ }).click();
     await runInSimulator(page, (drawer) =>
-      expect(drawer.getByRole("button", { name: "Tomorrow: Jaya Ekadashi" })).toContainText("Tue 16 Feb 2027, 19:00"),
+      expect(drawer.getByRole("button", { name: "Tomorrow: Jaya Ekadashi" })).toContainText(
+        "Tue 16 Feb 2027, 19:00",
+      ),
     );
   });
 });

@@ -4,7 +4,7 @@ import type { Volume } from "@/device/inputs";
 
 const STEP_COUNT = 15;
 
-export interface SimulatedVolume extends Volume {
+interface SimulatedVolume extends Volume {
   pressKey(direction: 1 | -1): void;
 }
 

@@ -24,7 +24,7 @@ SAMPLE.routineRuns = [0, 1, 3].map((stepIndex) => ({
   readingCounts: stepIndex === 3 ? { 1: 1 } : ({} as Record<string, number>),
 }));
 
-export interface ScreenCase {
+interface ScreenCase {
   name: string;
   path: string;
   /** Brings the screen into the state to check. */

@@ -1,7 +1,6 @@
 export { removeCachedBackups } from "./cleanup";
 export { createBackup, exportBackup } from "./export";
 export { UnreadableBackupError, type Backup } from "./format";
-export type { ProgressListener } from "./progress";
 export { readBackup, type ValidatedBackup } from "./reader";
 export { restoreBackup } from "./restore";
 export { summarizePractice, type PracticeSummary } from "./summary";

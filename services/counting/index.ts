@@ -1,5 +1,5 @@
 export { createCounting } from "./counting";
 export { deriveChanges, mergeJournal } from "./fold";
 export { getMalaPosition } from "./mala";
-export type { CounterSource, Press } from "./press";
+export type { CounterSource } from "./press";
 export type { ActiveSession, CounterPressEvent, Counting, CountingState } from "./types";

@@ -18,7 +18,7 @@ interface JournalEntry {
 }
 
 /** Presses that are not in history yet. Changes take effect in memory at once; `flush` stores them. */
-export interface Journal {
+interface Journal {
   /** Returns the newest entry of each session, in order of the sessions' first presses. */
   listLatestEntries(): JournalEntry[];
   getLatestEntry(sessionId: string): JournalEntry | undefined;

@@ -1,4 +1,4 @@
-export interface MalaPosition {
+interface MalaPosition {
   /** 0 is the sumeru. */
   beadPosition: number;
   malaCount: number;

@@ -15,7 +15,7 @@ export function createNameField(emptyMessage: string): z.ZodString {
     );
 }
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
   style: NumberStyle;

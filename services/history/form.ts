@@ -6,7 +6,7 @@ import type { DayKey } from "@/services/dates";
 import { countUnitSchema, createNumberField, type CountUnit } from "@/services/forms";
 import { formatExact, type NumberStyle } from "@/services/numbers";
 
-export const EARLIEST_PRACTICE_DAY = "1900-01-01";
+const EARLIEST_PRACTICE_DAY = "1900-01-01";
 
 interface PastPracticeValues {
   mantraId: string;

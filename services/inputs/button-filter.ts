@@ -16,7 +16,7 @@ export interface ButtonEvent {
   isAmbiguous: boolean;
 }
 
-export interface ButtonFilter {
+interface ButtonFilter {
   handleEvent(event: ButtonEvent): void;
   /** Reports a call or a disconnect. Ambiguous events on either side of it do not count. */
   reportDisruption(): void;

@@ -19,7 +19,7 @@ interface Capture {
   unsubscribe: Unsubscribe;
 }
 
-export interface VolumeKeys {
+interface VolumeKeys {
   setEnabled(isEnabled: boolean): void;
   /** True while the level is raised from the user's zero, when the app must stay silent. */
   isUserMuted(): boolean;

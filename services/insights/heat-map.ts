@@ -1,7 +1,7 @@
 import { listDailyTotals, type Totals } from "@/services/database";
 import { countDaysBetween, getWeekStart, type DayKey } from "@/services/dates";
 
-export const HEAT_LEVEL_COUNT = 4;
+const HEAT_LEVEL_COUNT = 4;
 
 /** One exceptional day, such as a diary total, must not make every other day look empty. */
 const FULL_HEAT_PERCENTILE = 0.9;

@@ -6,12 +6,12 @@ import { sumValues } from "@/services/numbers";
 export const CONSISTENCY_DAYS = 30;
 export const BEST_WEEKDAY_WEEKS = 12;
 
-export interface DayCount {
+interface DayCount {
   day: DayKey;
   count: number;
 }
 
-export interface WeekComparison {
+interface WeekComparison {
   thisWeek: DayCount[];
   lastWeek: DayCount[];
   thisWeekTotal: number;

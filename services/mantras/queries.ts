@@ -2,7 +2,7 @@ import { getDayCount, type Data, type Mantra } from "@/services/database";
 import type { DayKey } from "@/services/dates";
 import { sumValues } from "@/services/numbers";
 
-export const DELETED_MANTRA_NAME = "(deleted mantra)";
+const DELETED_MANTRA_NAME = "(deleted mantra)";
 
 export function getMantraName({ mantras }: Pick<Data, "mantras">, mantraId: string): string {
   return mantras[mantraId]?.name ?? DELETED_MANTRA_NAME;

@@ -1,7 +1,7 @@
 import { listDailyTotals, type Badge, type Totals } from "@/services/database";
 import { toDayNumber, type DayKey } from "@/services/dates";
 
-export interface StreakMilestone {
+interface StreakMilestone {
   days: number;
   name: string;
 }

@@ -9,7 +9,7 @@ export type VowDraft = Pick<
   Vow,
   "mantraId" | "target" | "startDate" | "plannedDaily" | "alreadyCounted"
 >;
-export type VowFormValues = Record<keyof VowDraft, string>;
+type VowFormValues = Record<keyof VowDraft, string>;
 
 export function createVowFormSchema(style: NumberStyle): z.ZodType<VowDraft, VowFormValues> {
   const range = { min: 1, max: MAX_VOW_TARGET, style };
