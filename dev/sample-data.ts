@@ -6,7 +6,7 @@ import {
   type Session,
   type Vow,
 } from "@/services/database";
-import { shiftDay, toLocalDate, type DayKey } from "@/services/dates";
+import { shiftDay, toInstant, type DayKey } from "@/services/dates";
 
 const MANTRA_NAMES = ["Om Namah Shivaya", "Gayatri", "Hare Krishna"];
 const HOUR_MS = 3_600_000;
@@ -35,7 +35,7 @@ function createSessions(
     const day = shiftDay(today, -daysAgo);
     for (let index = 0; index < sessionsPerDay; index++) {
       const count = 108 * (1 + (Math.floor(Math.abs(Math.sin(daysAgo * 7 + index)) * 1000) % 9));
-      const startTime = toLocalDate(day).getTime() + ((index * 3) / sessionsPerDay - 7.5) * HOUR_MS;
+      const startTime = toInstant(day) + ((index * 3) / sessionsPerDay - 7.5) * HOUR_MS;
       sessions.push({
         id: createId(1, sessions.length),
         mantraId: mantras[index % mantras.length].id,
@@ -86,14 +86,14 @@ function createVows({ today, dayCount, vowCount }: SampleOptions, mantras: Mantr
 
 /** Returns generated practice that ends on `today`, for the drawer, screenshots and benchmarks. */
 export function createSampleBackup(options: SampleOptions): Backup {
-  const exportedAt = toLocalDate(options.today).toISOString();
+  const exportedAt = new Date(toInstant(options.today)).toISOString();
   const mantras = MANTRA_NAMES.map((name, index): Mantra => ({
     id: createId(0, index),
     name,
     malaSize: 108,
     pressStep: 1,
     audioPath: null,
-    createdAt: toLocalDate(shiftDay(options.today, -options.dayCount)).toISOString(),
+    createdAt: new Date(toInstant(shiftDay(options.today, -options.dayCount))).toISOString(),
     archived: false,
     dailyGoalMalas: name === "Hare Krishna" ? 16 : null,
   }));

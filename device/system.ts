@@ -20,6 +20,8 @@ export interface Locale {
 export interface System {
   platform: "android" | "ios";
   appVersion: string;
+  /** The zone that `Date` keeps until the process ends, or null if `Date` follows the device. */
+  fixedDateTimeZone: string | null;
   createId(): string;
   getLocale(): Locale;
   isForeground(): boolean;

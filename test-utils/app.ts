@@ -1,7 +1,7 @@
 import { createServices } from "@/services";
 import { createBackup } from "@/services/backup";
 import type { CounterSource } from "@/services/counting";
-import { getDayCount } from "@/services/database";
+import { getDayCount, type Session } from "@/services/database";
 import { shiftDay } from "@/services/dates";
 import { saveMantra, startJapa, type MantraDraft } from "@/services/mantras";
 
@@ -73,7 +73,7 @@ export function getDayTotal(
 }
 
 export function listSessions(app: Services) {
-  return createBackup(app).sessions;
+  return createBackup(app).sessions as Session[];
 }
 
 export function getNotice(app: Services) {

@@ -12,15 +12,21 @@ import { createFakeDisk, createMemoryStorage, type StorageDump } from "./memory-
 export interface FakeDeviceOptions {
   platform?: System["platform"];
   locale?: Partial<Locale>;
+  fixedDateTimeZone?: string | null;
   storage?: StorageDump;
   remainingWrites?: number;
   fileContents?: Map<string, Uint8Array>;
 }
 
-function createFakeSystem({ platform = "android", locale }: FakeDeviceOptions) {
+function createFakeSystem({
+  platform = "android",
+  locale,
+  fixedDateTimeZone = null,
+}: FakeDeviceOptions) {
   const foreground = createStore(() => true);
   return {
     platform,
+    fixedDateTimeZone,
     appVersion: "1.0.0",
     createId: (): string => randomUUID(),
     getLocale: () => ({

@@ -53,7 +53,7 @@ test.each([
 
 test("a press renders no bead", async () => {
   // Reanimated's Jest mock returns a new derived value on each render; the real one is stable.
-  const derivedValue = { get: () => 0 } as Reanimated.DerivedValue<number>;
+  const derivedValue = { get: () => 0 } as Reanimated.DerivedValue<unknown>;
   jest
     .spyOn(jest.requireMock<typeof Reanimated>("react-native-reanimated"), "useDerivedValue")
     .mockReturnValue(derivedValue);

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -6,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { AppText, IconButton, Panel, Row } from "@/components/ui";
 import { SPACING } from "@/constants/layout";
 import { useEnvironment } from "@/hooks/useEnvironment";
-import { toLocalDate, toMonthKey } from "@/services/dates";
+import { formatDay, toMonthKey } from "@/services/dates";
 import { isDayCovered, shiftMonth } from "@/services/panchanga";
 
 import { MarkerDot } from "./MarkerDot";
@@ -46,7 +45,7 @@ export function MonthPanel({ lunarMonths, ...gridProps }: MonthPanelProps): Reac
             <IconButton icon="chevronLeft" label="Previous month" onPress={() => changeMonth(-1)} />
             <View aria-live="polite" style={styles.title}>
               <AppText role="heading" aria-level={2} variant="headline" align="center">
-                {format(toLocalDate(selectedDay), "MMMM yyyy")}
+                {formatDay(selectedDay, "MMMM yyyy")}
               </AppText>
               {lunarMonths.length > 0 && (
                 <AppText variant="caption" color="secondary" align="center">

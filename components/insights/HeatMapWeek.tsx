@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { memo, useRef, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
@@ -9,7 +8,7 @@ import type { Totals } from "@/services/database";
 import {
   formatShortDate,
   getWeekday,
-  toLocalDate,
+  formatDay,
   WEEKDAY_NAMES,
   type DayKey,
 } from "@/services/dates";
@@ -58,7 +57,7 @@ export const HeatMapWeek = memo(function HeatMapWeek({
     <View style={styles.week}>
       {monthStart !== undefined && (
         <AppText aria-hidden variant="controlLabel" color="secondary" style={styles.month}>
-          {format(toLocalDate(monthStart), monthStart.endsWith("-01-01") ? "yyyy" : "MMM")}
+          {formatDay(monthStart, monthStart.endsWith("-01-01") ? "yyyy" : "MMM")}
         </AppText>
       )}
       <Pressable

@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,8 +9,8 @@ import { useEnvironment } from "@/hooks/useEnvironment";
 import { useReminders } from "@/hooks/useReminders";
 import { useServices } from "@/hooks/useServices";
 import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
+import { toInstant, toTimeOfDay } from "@/services/dates";
 import { OBSERVANCE_TYPES } from "@/services/panchanga";
-import { getReminderDate } from "@/services/reminders";
 
 import { NextReminderRow } from "./NextReminderRow";
 
@@ -40,8 +39,8 @@ export function ReminderSettings(): ReactElement {
             <DateTimeField
               mode="time"
               label="Reminder time"
-              value={getReminderDate(today, reminderTime)}
-              onChange={(date) => updateSettings({ reminderTime: format(date, "HH:mm") })}
+              value={new Date(toInstant(today, reminderTime))}
+              onChange={(date) => updateSettings({ reminderTime: toTimeOfDay(date) })}
             />
           </View>
         )}

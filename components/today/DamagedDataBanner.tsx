@@ -1,11 +1,10 @@
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui";
 import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useServices";
-import { toLocalDate } from "@/services/dates";
+import { formatDay } from "@/services/dates";
 
 const RECORD_LABELS: Record<string, string> = {
   mantras: "a mantra",
@@ -22,7 +21,7 @@ function describeRecord(recordKey: string): string {
   const [tableName, month] = recordKey.split("/");
   if (!/^(sessions|totals)\/\d{4}-\d\d$/.test(recordKey))
     return RECORD_LABELS[tableName] ?? "a recent change";
-  return `the ${tableName} of ${format(toLocalDate(`${month}-01`), "MMMM yyyy")}`;
+  return `the ${tableName} of ${formatDay(`${month}-01`, "MMMM yyyy")}`;
 }
 
 export function DamagedDataBanner(): ReactElement | null {

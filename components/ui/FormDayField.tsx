@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from "react-hook-form";
 
-import { toDayKey, toLocalDate, type DayKey } from "@/services/dates";
+import { toDayKey, toInstant, type DayKey } from "@/services/dates";
 
 import { DateTimeField } from "./DateTimeField";
 
@@ -30,8 +30,8 @@ export function FormDayField<Values extends FieldValues, Output>({
     <DateTimeField
       {...fieldProps}
       mode="date"
-      value={toLocalDate(field.value)}
-      maximumDate={latestDay === undefined ? undefined : toLocalDate(latestDay)}
+      value={new Date(toInstant(field.value))}
+      maximumDate={latestDay === undefined ? undefined : new Date(toInstant(latestDay))}
       error={fieldState.error?.message}
       onChange={(date) => field.onChange(toDayKey(date))}
     />

@@ -8,6 +8,7 @@ export function createBrowserSystem(): System {
   return {
     ...createSystem(),
     appVersion: version,
+    fixedDateTimeZone: null,
     isForeground: () => !simulator.getState().isLocked,
     onForegroundChange: (listener) =>
       simulator.subscribe(({ isLocked }, previous) => {

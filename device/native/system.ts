@@ -25,6 +25,8 @@ export function createSystem(): System {
   return {
     platform: Platform.OS === "ios" ? "ios" : "android",
     appVersion: Constants.expoConfig?.version ?? "",
+    // Hermes caches the time zone at launch, and React Native never resets that cache.
+    fixedDateTimeZone: getLocale().timeZone,
     createId: randomUUID,
     getLocale,
     isForeground: () => AppState.currentState === "active",

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Core } from "@/services/core";
 import { getDayCount, StorageWriteError, tryWrite, type Session } from "@/services/database";
-import { toDayKey, toLocalDate } from "@/services/dates";
+import { toDayKey, toInstant } from "@/services/dates";
 import { sumValues } from "@/services/numbers";
 
 import { foldSessions, mergeJournal } from "./fold";
@@ -160,6 +160,7 @@ export function createCounting({
         removeLatestPress(press.sessionId);
     },
     addWidgetPress(mantraId) {
+      environment.refreshToday();
       const recentPress = findRecentWidgetPress();
       if (!recentPress) closeIdleSessions();
       const sessionId =
@@ -169,7 +170,7 @@ export function createCounting({
     },
     addPastPractice({ mantraId, day, amount }) {
       const now = clock.getTime();
-      const at = day === toDayKey(now) ? now : toLocalDate(day).getTime();
+      const at = day === toDayKey(now) ? now : toInstant(day);
       const sessionId = system.createId();
       recordPress({ sessionId, mantraId, amount, source: "manual" }, at);
       if (store.getState().hasUnsavedChanges) {

@@ -1,25 +1,19 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 /** A calendar date as YYYY-MM-DD. Keys sort in date order. */
 export type DayKey = string;
 /** A calendar month as YYYY-MM. */
 export type MonthKey = string;
 
-const DAY_MS = 86_400_000;
-
 // These run in loops over the whole history, where date-fns parsing is too slow on Hermes.
-
-/** Returns the device-local date of `instant`. */
-export function toDayKey(instant: Date | number): DayKey {
-  const date = new Date(instant);
-  return fromDayNumber(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS);
-}
 
 /** Returns the number of days from 1970-01-01 to `day`. */
 export function toDayNumber(day: DayKey): number {
-  return Date.parse(day) / DAY_MS;
+  return Date.parse(day) / millisecondsInDay;
 }
 
 function fromDayNumber(dayNumber: number): DayKey {
-  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+  return new Date(dayNumber * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function shiftDay(day: DayKey, dayCount: number): DayKey {
@@ -41,10 +35,4 @@ export function getWeekStart(day: DayKey, firstWeekday: number): DayKey {
 
 export function toMonthKey(day: DayKey): MonthKey {
   return day.slice(0, 7);
-}
-
-/** Returns device-local noon of `day`; midnight does not exist on some clock-change days. */
-export function toLocalDate(day: DayKey): Date {
-  const [year, month, date] = day.split("-").map(Number);
-  return new Date(year, month - 1, date, 12);
 }

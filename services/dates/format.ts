@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 
-import { countDaysBetween, toLocalDate, type DayKey } from "./day-keys";
+import { countDaysBetween, type DayKey } from "./day-keys";
+import { toTimeOfDay } from "./local-time";
 
 export const WEEKDAY_NAMES = [
   "Sunday",
@@ -12,15 +13,22 @@ export const WEEKDAY_NAMES = [
   "Saturday",
 ] as const;
 
+/** Formats `day` with a date-fns `pattern`. */
+export function formatDay(day: DayKey, pattern: string): string {
+  const [year, month, date] = day.split("-").map(Number);
+  // Midnight does not exist on some clock-change days.
+  return format(new Date(year, month - 1, date, 12), pattern);
+}
+
 /** "3 Jul 2028" */
 export function formatShortDate(day: DayKey): string {
-  return format(toLocalDate(day), "d MMM yyyy");
+  return formatDay(day, "d MMM yyyy");
 }
 
 /** "Thursday, 7 January", with the year when it is not the year of `today`. */
 export function formatLongDate(day: DayKey, today: DayKey): string {
   const isSameYear = day.slice(0, 4) === today.slice(0, 4);
-  return format(toLocalDate(day), isSameYear ? "EEEE, d MMMM" : "EEEE, d MMMM yyyy");
+  return formatDay(day, isSameYear ? "EEEE, d MMMM" : "EEEE, d MMMM yyyy");
 }
 
 /** "Today", "Yesterday" or the long date. */
@@ -32,7 +40,10 @@ export function formatRelativeDate(day: DayKey, today: DayKey): string {
 
 /** "1:54 pm" or "13:54", in the device's time zone. */
 export function formatTime(instant: Date | number | string, uses24HourClock: boolean): string {
-  return format(instant, uses24HourClock ? "HH:mm" : "h:mm aaa");
+  const timeOfDay = toTimeOfDay(instant);
+  if (uses24HourClock) return timeOfDay;
+  const [hours, minutes] = timeOfDay.split(":");
+  return `${Number(hours) % 12 || 12}:${minutes} ${timeOfDay < "12:00" ? "am" : "pm"}`;
 }
 
 /** "11:28" or "1:05:09". */
@@ -46,8 +57,8 @@ export function formatDuration(durationMs: number): string {
 }
 
 export function getGreeting(instant: number): string {
-  const hour = new Date(instant).getHours();
-  if (hour < 5 || hour >= 22) return "Good night";
-  if (hour < 12) return "Good morning";
-  return hour < 17 ? "Good afternoon" : "Good evening";
+  const timeOfDay = toTimeOfDay(instant);
+  if (timeOfDay < "05:00" || timeOfDay >= "22:00") return "Good night";
+  if (timeOfDay < "12:00") return "Good morning";
+  return timeOfDay < "17:00" ? "Good afternoon" : "Good evening";
 }

@@ -1,2 +1,3 @@
 export * from "./day-keys";
 export * from "./format";
+export * from "./local-time";

@@ -2,6 +2,7 @@
 export * from "./active-location";
 export * from "./coordinates";
 export {
+  findSchedule,
   formatTimeZone,
   getOffsetSchedule,
   getUtcOffsetMinutes,

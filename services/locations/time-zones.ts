@@ -21,7 +21,7 @@ function findZone(name: string): Zone | undefined {
 }
 
 /** Accepts an IANA name or a fixed offset such as "+05:30". */
-function findSchedule(timeZone: string): OffsetSchedule | undefined {
+export function findSchedule(timeZone: string): OffsetSchedule | undefined {
   const zone = findZone(timeZone);
   if (zone) return TABLES.schedules[zone.schedule];
   const match = FIXED_OFFSET.exec(timeZone);

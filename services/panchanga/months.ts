@@ -1,10 +1,6 @@
-import { addMonths } from "date-fns/addMonths";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
-
 import {
+  countDaysBetween,
   getWeekday,
-  toDayKey,
-  toLocalDate,
   toMonthKey,
   type DayKey,
   type MonthKey,
@@ -26,12 +22,14 @@ interface CalendarMonth {
 }
 
 export function shiftMonth(month: MonthKey, monthCount: number): MonthKey {
-  return toMonthKey(toDayKey(addMonths(toLocalDate(`${month}-01`), monthCount)));
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return toMonthKey(date.toISOString());
 }
 
 export function getCalendarMonth(almanac: Almanac, month: MonthKey): CalendarMonth {
   const dayKeys = Array.from(
-    { length: getDaysInMonth(toLocalDate(`${month}-01`)) },
+    { length: countDaysBetween(`${month}-01`, `${shiftMonth(month, 1)}-01`) },
     (_, index) => `${month}-${String(index + 1).padStart(2, "0")}`,
   );
   const observances = almanac.listObservances(dayKeys[0], dayKeys[dayKeys.length - 1]);

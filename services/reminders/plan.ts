@@ -1,8 +1,6 @@
-import { set } from "date-fns/set";
-
 import type { ReminderNotification } from "@/device/reminders";
 import type { Settings } from "@/services/database";
-import { shiftDay, toDayKey, toLocalDate, type DayKey } from "@/services/dates";
+import { shiftDay, toDayKey, toInstant, type DayKey } from "@/services/dates";
 import { getLocationName } from "@/services/locations";
 import { createAlmanac, type Almanac, type Observance } from "@/services/panchanga";
 
@@ -22,12 +20,6 @@ export type ReminderOptions = Pick<
   "location" | "tradition" | "reminderTime" | "mutedReminderTypes"
 >;
 
-/** Returns `reminderTime` on the device's clock on `day`, whatever its UTC offset is then. */
-export function getReminderDate(day: DayKey, reminderTime: string): Date {
-  const [hours, minutes] = reminderTime.split(":").map(Number);
-  return set(toLocalDate(day), { hours, minutes });
-}
-
 /** Returns the sunrise of the observed day, or the start of an eclipse that precedes it. */
 function getDeadline(almanac: Almanac, { type, observedDate, startUtc }: Observance): number {
   const sunrise = almanac.getDayDetails(observedDate)?.sunrise ?? Infinity;
@@ -37,8 +29,7 @@ function getDeadline(almanac: Almanac, { type, observedDate, startUtc }: Observa
 function selectReminderDay(almanac: Almanac, observance: Observance, reminderTime: string): DayKey {
   const previousDay = shiftDay(observance.observedDate, -1);
   // At a location far east of the device, the day starts before the device's evening.
-  const isTooLate =
-    getReminderDate(previousDay, reminderTime).getTime() >= getDeadline(almanac, observance);
+  const isTooLate = toInstant(previousDay, reminderTime) >= getDeadline(almanac, observance);
   return isTooLate ? shiftDay(previousDay, -1) : previousDay;
 }
 
@@ -67,7 +58,7 @@ export function planReminders(
   return Object.entries(observancesByDay)
     .map(([reminderDay, observances]) => ({
       id: `reminder-${reminderDay}`,
-      triggerTime: getReminderDate(reminderDay, reminderTime).getTime(),
+      triggerTime: toInstant(reminderDay, reminderTime),
       day: observances[0].observedDate,
       observanceIds: observances.map(({ id }) => id),
       observanceNames: observances.map(({ name }) => name),

@@ -1,9 +1,7 @@
-import { format } from "date-fns/format";
-
 import type { WidgetContent, WidgetHost } from "@/device/widget";
 import { getNumberStyle, type Core } from "@/services/core";
 import type { Data, Mantra } from "@/services/database";
-import { toLocalDate } from "@/services/dates";
+import { formatDay } from "@/services/dates";
 import { formatExact } from "@/services/numbers";
 
 /** Drawing the widget renders a bitmap, so changes are batched off the press path. */
@@ -20,7 +18,7 @@ export function getWidgetContent(core: Core): WidgetContent {
   const style = getNumberStyle(core);
   return {
     mantraName: mantra.name,
-    date: format(toLocalDate(today), "EEE, d MMM"),
+    date: formatDay(today, "EEE, d MMM"),
     total: formatExact(core.counting.getLiveDayCount(today, mantra.id), style),
     step: formatExact(mantra.pressStep, style),
     isSaved: !core.counting.store.getState().hasUnsavedChanges,
