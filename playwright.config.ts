@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { getLaunchOptions } from "./scripts/browser/chromium";
+import { getLaunchOptions, PHONE_OPTIONS } from "./scripts/browser/chromium";
 
 export default defineConfig({
   testDir: "e2e",
@@ -12,8 +12,6 @@ export default defineConfig({
   use: {
     launchOptions: getLaunchOptions(),
     actionTimeout: 15_000,
-    viewport: { width: 390, height: 844 },
-    locale: "en-IN",
-    timezoneId: "Asia/Kolkata",
+    ...PHONE_OPTIONS,
   },
 });

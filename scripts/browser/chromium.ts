@@ -1,6 +1,12 @@
 import type { LaunchOptions } from "@playwright/test";
 import which from "which";
 
+export const PHONE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: "en-IN",
+  timezoneId: "Asia/Kolkata",
+};
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
