@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { recountDailyTotals } from "@/dev/sample-data";
 import { createBackup, restoreBackup } from "@/services/backup";
-import { tryWrite } from "@/services/database";
+import { tryWrite, type Session } from "@/services/database";
 import { shiftDay, toDayKey } from "@/services/dates";
 import { correctSession } from "@/services/history";
 import { startJapa } from "@/services/mantras";
@@ -64,7 +64,7 @@ export function createSimulation() {
 
   function readActualCounts() {
     const { sessions, dailyTotals } = createBackup(app);
-    expect(dailyTotals).toEqual(recountDailyTotals(sessions));
+    expect(dailyTotals).toEqual(recountDailyTotals(sessions as Session[]));
     return addDeltas(
       {},
       dailyTotals.flatMap(({ date, mantraCounts }) =>
