@@ -1,3 +1,4 @@
+import { createBackup } from "@/services/backup";
 import type { RoutineStep } from "@/services/database";
 import { deleteReading } from "@/services/readings";
 import { saveRoutine } from "@/services/routines";
@@ -132,4 +133,37 @@ test.each([
   app.routineRunner.leaveRun();
   saveRoutine(app, { name: "Evening", steps }, "routine");
   expect(app.database.store.getState().routineRuns[app.runId].done).toBe(expectedDone);
+});
+
+describe("after three finished runs", () => {
+  function finishThreeRuns() {
+    const app = startRun([FIRST]);
+    const runIds = [app.runId];
+    while (runIds.length <= 3) {
+      addPresses(app, FIRST.target);
+      runIds.push(app.routineRunner.createRun("routine"));
+      app.routineRunner.enterRun(runIds.at(-1)!);
+    }
+    return { app: relaunchApp(app), runIds };
+  }
+
+  const listLoadedRunIds = (app: App) => Object.keys(app.database.store.getState().routineRuns);
+
+  test("a launch reads only the current run", () => {
+    const { app, runIds } = finishThreeRuns();
+    expect(listLoadedRunIds(app)).toEqual(runIds.slice(-1));
+  });
+
+  test("a backup holds every run", () => {
+    const { app, runIds } = finishThreeRuns();
+    expect(createBackup(app).routineRuns.map(({ id }) => id)).toEqual(runIds);
+  });
+
+  test("a restore keeps every run and loads only the current one", () => {
+    const { app, runIds } = finishThreeRuns();
+    const { routineRuns } = createBackup(app);
+    const restoredApp = launchWithData({ routineRuns });
+    expect(createBackup(restoredApp).routineRuns).toEqual(routineRuns);
+    expect(listLoadedRunIds(restoredApp)).toEqual(runIds.slice(-1));
+  });
 });

@@ -11,6 +11,7 @@ const RECORD_LABELS: Record<string, string> = {
   vows: "a vow",
   routines: "a routine",
   routineRuns: "a run of a routine",
+  archivedRuns: "past runs of a routine",
   readings: "a reading",
   badges: "a badge",
   settings: "your settings",

@@ -20,7 +20,7 @@ SAMPLE.routineRuns = [0, 1, 3].map((stepIndex) => ({
   routineId: routine.id,
   startedAt: "2027-01-05T00:00:00.000Z",
   stepIndex,
-  done: stepIndex === routine.steps.length,
+  done: false,
   readingCounts: stepIndex === 3 ? { 1: 1 } : ({} as Record<string, number>),
 }));
 

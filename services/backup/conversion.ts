@@ -7,6 +7,7 @@ import {
   type Vow,
 } from "@/services/database";
 import { toDayKey, toMonthKey, type DayKey, type MonthKey } from "@/services/dates";
+import { groupRunsByMonth } from "@/services/routines";
 import { findNewBadges } from "@/services/streaks";
 import { reconcileVow, toAbandonedVow } from "@/services/vows";
 
@@ -56,12 +57,15 @@ export function toChangeBatches(backup: Backup): Changes[] {
   const totals = groupTotalsByMonth(backup.dailyTotals);
   const badges = Object.fromEntries(backup.badges.map((badge) => [badge.days, badge]));
   const exportDay = toDayKey(new Date(backup.exportedAt));
+  const unfinishedRuns = backup.routineRuns.filter(({ done }) => !done);
+  const archivedRuns = groupRunsByMonth(backup.routineRuns.filter(({ done }) => done));
   return [
     { settings: backup.settings, badges: { ...badges, ...findNewBadges(totals, badges) } },
     ...backup.mantras.map((mantra) => ({ mantras: { [mantra.id]: mantra } })),
     ...backup.vows.map((vow) => ({ vows: { [vow.id]: normalizeVow(vow, totals, exportDay) } })),
     ...backup.routines.map((routine) => ({ routines: { [routine.id]: routine } })),
-    ...backup.routineRuns.map((run) => ({ routineRuns: { [run.id]: run } })),
+    ...unfinishedRuns.map((run) => ({ routineRuns: { [run.id]: run } })),
+    ...Object.entries(archivedRuns).map(([month, runs]) => ({ archivedRuns: { [month]: runs } })),
     ...backup.readings.map((reading) => ({ readings: { [reading.id]: reading } })),
     ...Object.entries(totals).map(([month, monthTotals]) => ({ totals: { [month]: monthTotals } })),
     ...Object.entries(groupSessionsByMonth(backup)).map(([month, sessions]) => ({

@@ -22,7 +22,7 @@ export function createBackup(core: Core): Backup {
     dailyTotals: listDailyTotals(data.totals),
     vows: Object.values(data.vows),
     routines: Object.values(data.routines),
-    routineRuns: Object.values(data.routineRuns),
+    routineRuns: [...core.database.listArchivedRuns(), ...Object.values(data.routineRuns)],
     readings: Object.values(data.readings),
     badges: Object.values(data.badges),
     settings: { ...data.settings, lastExportAt: exportedAt },

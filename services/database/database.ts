@@ -15,8 +15,8 @@ import {
   removeOtherGenerations,
 } from "./generations";
 import { createQuarantine, type Quarantine } from "./quarantine";
-import { readData, readMonthSessions, type RecordSource } from "./reader";
-import type { Session } from "./schemas";
+import { readArchivedRuns, readData, readMonthSessions, type RecordSource } from "./reader";
+import type { RoutineRun, Session } from "./schemas";
 import { parseRecord, serializeChanges } from "./serialization";
 import { applyChanges, type Changes, type Data } from "./tables";
 import {
@@ -41,6 +41,8 @@ export interface Database {
   quarantine: Quarantine;
   getGeneration(): number;
   getSessions(month: MonthKey): Session[];
+  /** Returns the archived runs of one month, or of all. */
+  listArchivedRuns(month?: MonthKey): RoutineRun[];
   /** Stores all of `changes`, or none of them and throws StorageWriteError. */
   commit(changes: Changes): void;
   stageGeneration(): StagedGeneration;
@@ -110,6 +112,7 @@ export function openDatabase(device: Pick<Device, "storage" | "clock" | "system"
     stageGeneration,
     getGeneration: () => generation,
     getSessions: (month) => (sessionCache[month] ??= readMonthSessions(getSource(), month)),
+    listArchivedRuns: (month) => readArchivedRuns(getSource(), month),
     removeInactiveGenerations: () => void removeOtherGenerations(rawHistory, generation),
   };
 }

@@ -4,10 +4,11 @@ import type { MonthKey } from "@/services/dates";
 
 import { applyDeltas, listSessionDeltas } from "./daily-totals";
 import type { Quarantine } from "./quarantine";
-import { settingsSchema, type Session, type Settings } from "./schemas";
+import { settingsSchema, type RoutineRun, type Session, type Settings } from "./schemas";
 import { parseRecord, serializeChanges } from "./serialization";
 import {
   applyChanges,
+  monthRunsSchema,
   monthSessionsSchema,
   TABLE_NAMES,
   TABLE_SCHEMAS,
@@ -43,6 +44,15 @@ function readRecord<Value>(
 
 export function readMonthSessions(source: RecordSource, month: MonthKey): Session[] {
   return readRecord(source, `sessions/${month}`, monthSessionsSchema) ?? [];
+}
+
+export function readArchivedRuns(source: RecordSource, month?: MonthKey): RoutineRun[] {
+  const { history, keyPrefix } = source;
+  return history
+    .getKeys()
+    .filter((key) => key.startsWith(`${keyPrefix}archivedRuns/${month ?? ""}`))
+    .sort()
+    .flatMap((key) => readRecord(source, key.slice(keyPrefix.length), monthRunsSchema) ?? []);
 }
 
 function readTable(source: RecordSource, tableName: TableName, ids: string[]): object {

@@ -1,7 +1,13 @@
 import type { z } from "zod";
 
 import { settingsSchema, type Settings } from "./schemas";
-import { monthSessionsSchema, TABLE_NAMES, TABLE_SCHEMAS, type Changes } from "./tables";
+import {
+  monthRunsSchema,
+  monthSessionsSchema,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type Changes,
+} from "./tables";
 import type { Writes } from "./transactions";
 
 /** Returns the value of `json` if it parses and matches `schema`. */
@@ -27,6 +33,9 @@ export function serializeChanges(keyPrefix: string, changes: Changes, settings: 
   }
   for (const [month, sessions] of Object.entries(changes.sessions ?? {})) {
     writes[`${keyPrefix}sessions/${month}`] = serializeRecord(monthSessionsSchema, sessions);
+  }
+  for (const [month, runs] of Object.entries(changes.archivedRuns ?? {})) {
+    writes[`${keyPrefix}archivedRuns/${month}`] = serializeRecord(monthRunsSchema, runs);
   }
   if (changes.settings) {
     const merged = { ...settings, ...changes.settings };

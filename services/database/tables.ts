@@ -11,6 +11,7 @@ import {
   routineSchema,
   sessionSchema,
   vowSchema,
+  type RoutineRun,
   type Session,
   type Settings,
 } from "./schemas";
@@ -30,6 +31,8 @@ export const TABLE_SCHEMAS = {
 
 /** Sessions are most of the data and few screens need them, so a month is read on demand. */
 export const monthSessionsSchema = z.array(sessionSchema);
+/** Finished routine runs, which only an export needs, are also stored by month. */
+export const monthRunsSchema = z.array(routineRunSchema);
 
 export type TableName = keyof typeof TABLE_SCHEMAS;
 export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
@@ -48,6 +51,7 @@ export interface Data extends Tables {
 export type Changes = { [Name in TableName]?: Record<string, TableRecord<Name> | null> } & {
   settings?: Partial<Settings>;
   sessions?: Record<MonthKey, Session[]>;
+  archivedRuns?: Record<MonthKey, RoutineRun[]>;
 };
 
 export function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {

@@ -1,3 +1,4 @@
+export { groupRunsByMonth } from "./archive";
 export * from "./form";
 export { deleteRoutine, listRoutines, listUnfinishedRuns, saveRoutine } from "./records";
 export * from "./runner";

@@ -4,6 +4,7 @@ import type { Core } from "@/services/core";
 import { tryWrite, type RoutineRun, type RoutineStep } from "@/services/database";
 import { advanceReadingCyclically } from "@/services/readings/position";
 
+import { archiveFinishedRuns } from "./archive";
 import { closeUnfinishedRuns } from "./records";
 import { describeStep, getStepCounts } from "./steps";
 
@@ -85,7 +86,11 @@ export function createRoutineRunner(core: Core): RoutineRunner {
       const startedAt = new Date(device.clock.getTime()).toISOString();
       const run = { id, routineId, startedAt, stepIndex: 0, done: false, readingCounts: {} };
       const closedRuns = closeUnfinishedRuns(database.store.getState(), [routineId]);
-      database.commit({ routineRuns: { ...closedRuns, [id]: run } });
+      const changes = archiveFinishedRuns(database);
+      database.commit({
+        ...changes,
+        routineRuns: { ...changes.routineRuns, ...closedRuns, [id]: run },
+      });
       return id;
     },
     enterRun: (runId) => enterStep(runId, getRunAndSteps(runId).run.stepIndex),
