@@ -38,7 +38,7 @@ export function MonthGrid({ days, selectedDay, onSelect }: MonthGridProps): Reac
           {week.map((cell, column) =>
             cell ? (
               <DayCell
-                key={column}
+                key={cell.day}
                 {...cell}
                 today={today}
                 isSelected={cell.day === selectedDay}
