@@ -26,6 +26,11 @@ export interface RecordSource {
   quarantine: Quarantine;
 }
 
+function listIds(keys: string[], { keyPrefix }: RecordSource, tableName: string): string[] {
+  const prefix = `${keyPrefix}${tableName}/`;
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
 function readRecord<Value>(
   { history, keyPrefix, quarantine }: RecordSource,
   recordKey: string,
@@ -47,12 +52,11 @@ export function readMonthSessions(source: RecordSource, month: MonthKey): Sessio
 }
 
 export function readArchivedRuns(source: RecordSource, month?: MonthKey): RoutineRun[] {
-  const { history, keyPrefix } = source;
-  return history
-    .getKeys()
-    .filter((key) => key.startsWith(`${keyPrefix}archivedRuns/${month ?? ""}`))
-    .sort()
-    .flatMap((key) => readRecord(source, key.slice(keyPrefix.length), monthRunsSchema) ?? []);
+  const months =
+    month === undefined
+      ? listIds(source.history.getKeys(), source, "archivedRuns").sort()
+      : [month];
+  return months.flatMap((id) => readRecord(source, `archivedRuns/${id}`, monthRunsSchema) ?? []);
 }
 
 function readTable(source: RecordSource, tableName: TableName, ids: string[]): object {
@@ -73,21 +77,16 @@ function rebuildTotals(source: RecordSource, data: Data, months: MonthKey[]): Ch
 
 export function readData(source: RecordSource, defaultSettings: Settings): Data {
   const keys = source.history.getKeys();
-  const listIds = (tableName: string): string[] => {
-    const prefix = `${source.keyPrefix}${tableName}/`;
-    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-  };
-
   const tables = Object.fromEntries(
-    TABLE_NAMES.map((name) => [name, readTable(source, name, listIds(name))]),
+    TABLE_NAMES.map((name) => [name, readTable(source, name, listIds(keys, source, name))]),
   ) as Tables;
   const data: Data = {
     ...tables,
     settings: readRecord(source, "settings", settingsSchema) ?? defaultSettings,
-    sessionMonths: listIds("sessions").sort(),
+    sessionMonths: listIds(keys, source, "sessions").sort(),
   };
 
-  const damagedMonths = listIds("totals").filter((month) => !(month in data.totals));
+  const damagedMonths = listIds(keys, source, "totals").filter((month) => !(month in data.totals));
   if (damagedMonths.length === 0) return data;
   const changes = { totals: rebuildTotals(source, data, damagedMonths) };
   source.history.commitOrDefer(serializeChanges(source.keyPrefix, changes, data.settings));
