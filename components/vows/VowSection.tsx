@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { ProgressPanel, SectionTitle } from "@/components/ui";
 import { useEnvironment } from "@/hooks/useEnvironment";
@@ -35,8 +35,7 @@ const VowPanel = memo(function VowPanel({ vow, data }: { vow: Vow; data: Data })
 });
 
 export function VowSection({ title, vows }: { title: string; vows: Vow[] }): ReactElement | null {
-  // After a session, Today shows its total first and updates the vows next.
-  const data = useDeferredValue(useLiveData());
+  const data = useLiveData();
   if (vows.length === 0) return null;
   return (
     <>
