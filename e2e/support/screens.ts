@@ -15,13 +15,13 @@ export const SAMPLE = createSampleBackup({
 
 const [mantra, vowMantra] = SAMPLE.mantras;
 const [routine] = SAMPLE.routines;
-SAMPLE.routineRuns = [0, 1, 3].map((stepIndex) => ({
+SAMPLE.routineRuns = [0, 1].map((stepIndex) => ({
   id: `step-${stepIndex}`,
   routineId: routine.id,
   startedAt: "2027-01-05T00:00:00.000Z",
   stepIndex,
   done: false,
-  readingCounts: stepIndex === 3 ? { 1: 1 } : ({} as Record<string, number>),
+  readingCounts: {},
 }));
 
 interface ScreenCase {
@@ -70,7 +70,15 @@ export const DETAIL_SCREENS: ScreenCase[] = [
   { name: "edit-session", path: `/edit/session?month=2027-01&id=${SAMPLE.sessions.at(-1)?.id}` },
   { name: "run-mantra", path: "/run/step-0" },
   { name: "run-reading", path: "/run/step-1" },
-  { name: "run-summary", path: "/run/step-3" },
+  {
+    name: "run-summary",
+    path: "/run/step-1",
+    async prepare(page) {
+      await getButton(page, "Mark as read").click();
+      await getButton(page, "Skip step").click();
+      await getButton(page, "Done").waitFor();
+    },
+  },
   { name: "mantra-picker", path: "/", prepare: clickButton(/Change mantra/) },
   { name: "button-test", path: "/settings/buttons", prepare: (page) => page.keyboard.press("m") },
   { name: "location", path: "/edit/location" },
